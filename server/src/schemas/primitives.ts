@@ -1,0 +1,54 @@
+import { z } from "@hono/zod-openapi";
+
+import { LIMITS } from "@domain/limits";
+import { parseMediaPath } from "@domain/media";
+import { isStorableText } from "@domain/text";
+
+const UNSTORABLE_TEXT_MESSAGE = "must not contain a NUL character or an unpaired surrogate";
+
+/** Lowercase only, so that an ID has one spelling in digests, media paths and comparisons. */
+export const idSchema = z.uuid().lowercase();
+
+/** The ID of a step, field or evidence slot inside a checklist template. */
+export const checklistItemIdSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$/);
+
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
+export const textSchema = z
+  .string()
+  .max(LIMITS.textLength)
+  .refine(isStorableText, UNSTORABLE_TEXT_MESSAGE);
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(LIMITS.nameLength)
+  .refine(isStorableText, UNSTORABLE_TEXT_MESSAGE);
+
+export const codeSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(LIMITS.codeLength)
+  .refine(isStorableText, UNSTORABLE_TEXT_MESSAGE);
+
+export const mediaPathSchema = z
+  .string()
+  .refine((path) => parseMediaPath(path) !== null, "must be a remotePath returned by POST /media");
+
+export const revisionSchema = z.int().openapi({
+  description: "The organization's change counter at the record's last change. It only grows.",
+});
+
+export const errorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    existingAssetId: idSchema
+      .optional()
+      .openapi({ description: "Set with `duplicate_serial` and `duplicate_qr_value`." }),
+  })
+  .openapi("Error");

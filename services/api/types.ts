@@ -1,0 +1,30 @@
+import type { components } from "./schema";
+
+type Schemas = components["schemas"];
+
+export type ApiErrorBody = Schemas["Error"];
+export type Asset = Schemas["Asset"];
+export type AssetWrite = Schemas["AssetWrite"];
+export type AuditEvent = Schemas["AuditEvent"];
+export type BatchResult = Schemas["BatchResult"];
+export type BatchWrite = Schemas["BatchWrite"];
+export type ChangesPage = Schemas["ChangesPage"];
+export type ChecklistTemplate = Schemas["ChecklistTemplate"];
+export type Evidence = Schemas["Evidence"];
+export type EvidenceWrite = Schemas["EvidenceWrite"];
+export type Group = Schemas["Group"];
+export type Member = Schemas["Member"];
+export type Membership = Schemas["Membership"];
+export type Organization = NonNullable<Schemas["Organization"]>;
+export type OrganizationEvent = Schemas["OrganizationEvent"];
+export type RootCause = Schemas["RootCause"];
+export type ShareLink = Schemas["ShareLink"];
+export type Signature = Schemas["Signature"];
+export type StepResult = Schemas["StepResult"];
+export type StepResultWrite = Schemas["StepResultWrite"];
+export type StoredMedia = Schemas["StoredMedia"];
+export type TokenPair = Schemas["TokenPair"];
+export type User = Schemas["User"];
+export type WorkOrder = Schemas["WorkOrder"];
+export type WorkOrderDetail = Schemas["WorkOrderDetail"];
+export type WorkOrderWrite = Schemas["WorkOrderWrite"];
