@@ -24,7 +24,9 @@ export const changesPageSchema = z
     snapshotProgress: snapshotProgressSchema.nullable().openapi({
       description: "Set on the pages of a first download, and null on pages of later changes.",
     }),
-    organization: organizationSchema.nullable().openapi({ description: "Null when unchanged." }),
+    organization: z
+      .union([organizationSchema, z.null()])
+      .openapi({ description: "Null when unchanged." }),
     workOrders: z.array(workOrderSchema),
     stepResults: z.array(stepResultSchema),
     evidence: z.array(evidenceSchema),
