@@ -1,0 +1,54 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParamList = {
+  Panel: undefined;
+  Assets: undefined;
+  Insights: undefined;
+  Sync: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  // Before a workspace is open
+  SignIn: undefined;
+  TwoFactorCode: { totpChallenge: string };
+  ForgotPassword: { email?: string } | undefined;
+  ResetPassword: { code?: string } | undefined;
+  Invitation: { code?: string } | undefined;
+  OrganizationPicker: undefined;
+  RequiredTwoFactor: undefined;
+
+  // Account and sync
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SyncQueue: undefined;
+  EditName: undefined;
+  ChangePassword: undefined;
+  TwoFactor: undefined;
+  DeleteAccount: undefined;
+
+  // Inspection
+  WorkOrder: { workOrderId: string };
+  Step: { workOrderId: string; stepId: string };
+
+  // Assets and dispatch
+  AssetDetail: { assetId: string };
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+export type TabScreenProps<RouteName extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, RouteName>,
+  RootScreenProps<keyof RootStackParamList>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation`
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+
+import { Text } from "./Text";
+
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Text role="heading" variant="label" weight="bold" color="textMuted" style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: SPACING.xs, marginBottom: -SPACING.xs, paddingHorizontal: SPACING.xs },
+});
