@@ -33,5 +33,6 @@ export { ToastProvider, useToast } from "./Toast";
 export { Touchable } from "./Touchable";
 export { useAnnouncement } from "./useAnnouncement";
 export { useColors } from "./useColors";
+export { useDiscardGuard } from "./useDiscardGuard";
 export { useIsMotionReduced } from "./useMotion";
 export { useRefreshControl } from "./useRefreshControl";
