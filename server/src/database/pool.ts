@@ -1,0 +1,20 @@
+import { Pool } from "pg";
+import type { Logger } from "pino";
+
+import type { Config } from "../config";
+
+const CONNECTION_TIMEOUT_MS = 8_000;
+
+export function createPool(config: Config, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An `error` event without a listener ends the process, and PostgreSQL emits one on restart.
+  // The pool listens only on idle clients; a client in use reports through its next query.
+  pool.on("error", (error) => logger.warn({ err: error }, "Idle database connection lost"));
+  pool.on("connect", (client) => client.on("error", () => {}));
+  return pool;
+}

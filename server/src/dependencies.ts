@@ -1,0 +1,39 @@
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+
+import { systemClock, type Clock } from "./clock";
+import type { Config } from "./config";
+import { createPool } from "./database/pool";
+import { createAccessTokens, type AccessTokens } from "./http/accessTokens";
+import { createLogger } from "./logger";
+
+/** Everything that the routes use from outside. Handlers read it as `c.var.dependencies`. */
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  pool: Pool;
+  accessTokens: AccessTokens;
+}
+
+/** Builds the production implementation of each dependency that `overrides` does not supply. */
+export function createDependencies(
+  config: Config,
+  overrides: Partial<Dependencies> = {},
+): Dependencies {
+  const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
+  const clock = overrides.clock ?? systemClock;
+  const pool = overrides.pool ?? createPool(config, logger);
+  return {
+    config,
+    logger,
+    clock,
+    pool,
+    accessTokens: createAccessTokens(config.SECRET_KEY, clock),
+    ...overrides,
+  };
+}
+
+export async function closeDependencies(dependencies: Dependencies): Promise<void> {
+  await dependencies.pool.end();
+}

@@ -1,0 +1,19 @@
+import { BEARER_SCHEME_NAME } from "./http/authentication";
+import { createRouter } from "./http/router";
+import { healthRoutes } from "./modules/health/routes";
+
+export const routes = createRouter();
+
+routes.route("/", healthRoutes);
+
+routes.openAPIRegistry.registerComponent("securitySchemes", BEARER_SCHEME_NAME, {
+  type: "http",
+  scheme: "bearer",
+});
+
+export function buildOpenApiDocument(): object {
+  return routes.getOpenAPI31Document({
+    openapi: "3.1.0",
+    info: { title: "Torquemark API", version: "1.0.0" },
+  });
+}
