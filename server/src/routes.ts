@@ -1,10 +1,16 @@
 import { BEARER_SCHEME_NAME } from "./http/authentication";
 import { createRouter } from "./http/router";
 import { healthRoutes } from "./modules/health/routes";
+import { importRoutes } from "./modules/imports/routes";
+import { rootCauseRoutes } from "./modules/rootCauses/routes";
+import { templateRoutes } from "./modules/templates/routes";
 
 export const routes = createRouter();
 
 routes.route("/", healthRoutes);
+routes.route("/", templateRoutes);
+routes.route("/", rootCauseRoutes);
+routes.route("/", importRoutes);
 
 routes.openAPIRegistry.registerComponent("securitySchemes", BEARER_SCHEME_NAME, {
   type: "http",

@@ -2,7 +2,7 @@ import { z } from "@hono/zod-openapi";
 
 import { ROOT_CAUSE_CATEGORIES } from "@domain/rootCause";
 
-import { idSchema } from "./primitives";
+import { idSchema, nameSchema } from "./primitives";
 
 export const rootCauseCategorySchema = z.enum(ROOT_CAUSE_CATEGORIES);
 
@@ -17,4 +17,15 @@ export const rootCauseSchema = z
   })
   .openapi("RootCause");
 
+export const rootCauseCreateSchema = z
+  .object({ category: rootCauseCategorySchema, code: nameSchema, label: nameSchema })
+  .openapi("RootCauseCreate");
+
+export const rootCauseUpdateSchema = rootCauseCreateSchema
+  .extend({ active: z.boolean() })
+  .partial()
+  .openapi("RootCauseUpdate", { description: "Only the changed fields." });
+
+export type RootCauseCreate = z.infer<typeof rootCauseCreateSchema>;
+export type RootCauseUpdate = z.infer<typeof rootCauseUpdateSchema>;
 export type RootCause = z.infer<typeof rootCauseSchema>;

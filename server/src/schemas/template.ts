@@ -53,4 +53,11 @@ export const templateSchema = z
   })
   .openapi("ChecklistTemplate", { description: "One immutable version of a checklist." });
 
+export const templateWriteSchema = z
+  .object({ name: nameSchema, steps: z.array(templateStepSchema) })
+  .openapi("ChecklistTemplateWrite", {
+    description: `The whole checklist, with 1 to ${LIMITS.checklistStepCount} steps.`,
+  });
+
+export type TemplateWrite = z.infer<typeof templateWriteSchema>;
 export type ChecklistTemplate = z.infer<typeof templateSchema>;
