@@ -19,6 +19,15 @@ const configSchema = z.object({
   SECRET_KEY: z.string().min(32),
   /** Browser origins that may call the API. The phone app needs none. */
   CORS_ORIGINS: listSchema.pipe(z.array(httpUrlSchema.transform((url) => new URL(url).origin))),
+  /** Holds photos, videos and reports, unless `S3_BUCKET` is set. */
+  MEDIA_DIRECTORY: z.string().default(".data/media"),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  /** The address of an S3-compatible store. Unset for Amazon S3. */
+  S3_ENDPOINT: httpUrlSchema.optional(),
+  /** Without both keys, the AWS SDK's default credential chain applies. */
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 

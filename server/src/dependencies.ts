@@ -6,6 +6,8 @@ import type { Config } from "./config";
 import { createPool } from "./database/pool";
 import { createAccessTokens, type AccessTokens } from "./http/accessTokens";
 import { createLogger } from "./logger";
+import { createMediaStore } from "./modules/media/createMediaStore";
+import type { MediaStore } from "./modules/media/mediaStore";
 
 /** Everything that the routes use from outside. Handlers read it as `c.var.dependencies`. */
 export interface Dependencies {
@@ -14,6 +16,9 @@ export interface Dependencies {
   clock: Clock;
   pool: Pool;
   accessTokens: AccessTokens;
+  mediaStore: MediaStore;
+  /** Returns the address that share links start with, given the URL of the current request. */
+  getPublicUrl(requestUrl: string): string;
 }
 
 /** Builds the production implementation of each dependency that `overrides` does not supply. */
@@ -30,6 +35,8 @@ export function createDependencies(
     clock,
     pool,
     accessTokens: createAccessTokens(config.SECRET_KEY, clock),
+    mediaStore: createMediaStore(config),
+    getPublicUrl: () => config.PUBLIC_URL,
     ...overrides,
   };
 }

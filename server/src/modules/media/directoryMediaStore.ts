@@ -40,8 +40,10 @@ export function createDirectoryMediaStore(directory: string): MediaStore {
       try {
         await writeFile(partialFile, content);
         await partialFile.sync();
+        const { size } = await partialFile.stat();
         await partialFile.close();
         await moveIntoStore(partialPath, key);
+        return size;
       } catch (error) {
         await partialFile.close();
         await rm(partialPath, { force: true });

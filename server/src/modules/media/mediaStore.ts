@@ -9,10 +9,10 @@ export interface ByteRange {
 /** Stores immutable objects. A key is a relative path with `/` separators, built by the server. */
 export interface MediaStore {
   /**
-   * Resolves once the object is durable. When `content` throws, the promise rejects with that
-   * error and the store is unchanged.
+   * Resolves with the size in bytes once the object is durable. When `content` throws, the promise
+   * rejects with that error and the store is unchanged.
    */
-  write(key: string, content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<void>;
+  write(key: string, content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<number>;
   /** Returns the size in bytes, or null when `key` does not exist. */
   getSize(key: string): Promise<number | null>;
   /** Rejects when `key` does not exist. The caller must consume or destroy the stream. */

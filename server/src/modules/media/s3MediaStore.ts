@@ -48,13 +48,14 @@ export function createS3MediaStore(settings: S3Settings): MediaStore {
   const client = createS3Client(settings);
   const { bucket } = settings;
 
-  async function uploadFile(key: string, filePath: string): Promise<void> {
+  async function uploadFile(key: string, filePath: string): Promise<number> {
     const { size } = await stat(filePath);
     const body = createReadStream(filePath);
     try {
       await client.send(
         new PutObjectCommand({ Bucket: bucket, Key: key, Body: body, ContentLength: size }),
       );
+      return size;
     } finally {
       body.destroy();
     }
@@ -67,7 +68,7 @@ export function createS3MediaStore(settings: S3Settings): MediaStore {
       try {
         const filePath = path.join(temporaryDirectory, "content");
         await writeFile(filePath, content);
-        await uploadFile(key, filePath);
+        return await uploadFile(key, filePath);
       } finally {
         await rm(temporaryDirectory, { recursive: true, force: true });
       }

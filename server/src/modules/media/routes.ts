@@ -1,0 +1,72 @@
+import { createRoute, z } from "@hono/zod-openapi";
+
+import { runOrganizationRead } from "../../database/organizationTransaction";
+import { authenticated } from "../../http/authentication";
+import { createRouter, describeErrors, describeJsonResponse } from "../../http/router";
+import { storedMediaSchema } from "../../schemas/media";
+import { idSchema, sha256Schema } from "../../schemas/primitives";
+import { authorizeMediaRead } from "./mediaAccess";
+import { getStoredObject, sendStoredObject, STORED_OBJECT_RESPONSES } from "./mediaResponse";
+import { MULTIPART_FILE_BODY, receiveMultipartFile } from "./multipartFile";
+import { ensureThumbnail } from "./thumbnails";
+import { MAX_UPLOAD_BYTES, uploadMedia } from "./uploadMedia";
+
+export const mediaRoutes = createRouter();
+
+mediaRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    method: "post",
+    path: "/media",
+    summary: "Upload a photo, video or report",
+    request: {
+      query: z.object({ orgId: idSchema, sha256: sha256Schema }),
+      body: MULTIPART_FILE_BODY,
+    },
+    responses: {
+      200: describeJsonResponse(storedMediaSchema, "The file is stored durably."),
+      ...describeErrors(400, 401, 403, 413, 415, 422),
+    },
+  }),
+  async (c) => {
+    const { dependencies, auth } = c.var;
+    const { orgId, sha256 } = c.req.valid("query");
+    const access = { orgId, uid: auth.uid };
+    // Refuses a caller without access before any of the body is read.
+    await runOrganizationRead(dependencies, access, async () => {});
+    const storedMedia = await receiveMultipartFile(c, MAX_UPLOAD_BYTES, (file) =>
+      uploadMedia(dependencies, access, sha256, file),
+    );
+    return c.json(storedMedia, 200);
+  },
+);
+
+mediaRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    method: "get",
+    path: "/media/{org}/{fileName}",
+    summary: "Download a file or its thumbnail",
+    request: {
+      params: z.object({ org: idSchema, fileName: z.string() }),
+      query: z.object({ size: z.enum(["thumbnail"]).optional() }),
+    },
+    responses: { ...STORED_OBJECT_RESPONSES, ...describeErrors(401, 403, 404, 422) },
+  }),
+  async (c) => {
+    const { dependencies, auth } = c.var;
+    const { org: orgId, fileName } = c.req.valid("param");
+    const identity = await runOrganizationRead(
+      dependencies,
+      { orgId, uid: auth.uid },
+      (transaction) => authorizeMediaRead(transaction, `${orgId}/${fileName}`),
+    );
+    const storedObject =
+      c.req.valid("query").size === "thumbnail"
+        ? await ensureThumbnail(dependencies.mediaStore, identity)
+        : await getStoredObject(dependencies.mediaStore, identity);
+    return sendStoredObject(c, storedObject, {
+      "Cache-Control": "private, max-age=31536000, immutable",
+    });
+  },
+);
