@@ -1,0 +1,79 @@
+import { createTransientError } from "@/services/api/apiError";
+import type { ChangesPage } from "@/services/api/types";
+import type { Transaction } from "@/services/database/database";
+import {
+  ASSETS,
+  EVIDENCE,
+  saveServerRecords,
+  STEP_RESULTS,
+  WORK_ORDERS,
+} from "@/services/database/editableRecords";
+import { saveReferenceRecords } from "@/services/database/referenceRecords";
+import { LIST, toList } from "@/services/database/sql";
+import { getSyncState, saveSyncPosition } from "@/services/database/syncStates";
+import { rebuildWorkOrders } from "@/services/workOrders/rebuildWorkOrders";
+import { setWorkOrdersRevoked } from "@/services/workOrders/revokedWorkOrders";
+import type { OrganizationContext } from "@/services/workspace";
+import { getDistinctValues } from "@/utils/collections";
+
+import { saveServerTime } from "./serverClock";
+import { SYNC_REQUEST_TIMEOUT_MS } from "./syncErrors";
+
+/** Lists the orders of a page about which the phone holds more than the server's copy. */
+async function listLocallyChangedOrderIds(
+  transaction: Transaction,
+  page: ChangesPage,
+): Promise<string[]> {
+  const woIds = getDistinctValues([
+    ...page.workOrders.map((workOrder) => workOrder.id),
+    ...page.stepResults.map((stepResult) => stepResult.woId),
+    ...page.evidence.map((evidence) => evidence.woId),
+  ]);
+  const rows = await transaction.getAll<{ id: string }>(
+    `SELECT id FROM work_orders WHERE id IN ${LIST} AND (
+       local_data IS NOT NULL
+       OR EXISTS (SELECT 1 FROM queue_items WHERE wo_id = work_orders.id)
+       OR EXISTS (SELECT 1 FROM signatures WHERE wo_id = work_orders.id)
+       OR EXISTS (SELECT 1 FROM typed_inputs WHERE wo_id = work_orders.id))`,
+    [toList(woIds)],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Stores server copies only, so a pending local edit is never overwritten. */
+async function applyPage(
+  transaction: Transaction,
+  { uid, orgId }: OrganizationContext,
+  page: ChangesPage,
+): Promise<void> {
+  await saveReferenceRecords(transaction, page);
+  await saveServerRecords(transaction, ASSETS, page.assets);
+  await saveServerRecords(transaction, WORK_ORDERS, page.workOrders);
+  await saveServerRecords(transaction, STEP_RESULTS, page.stepResults);
+  await saveServerRecords(transaction, EVIDENCE, page.evidence);
+
+  const visibleIds = page.workOrders.map((workOrder) => workOrder.id);
+  await setWorkOrdersRevoked(transaction, page.removedWorkOrderIds, true);
+  await setWorkOrdersRevoked(transaction, visibleIds, false);
+  await rebuildWorkOrders(transaction, uid, await listLocallyChangedOrderIds(transaction, page));
+  await saveSyncPosition(transaction, orgId, page);
+}
+
+/** Downloads the next page of changes, and commits it together with its cursor. */
+export async function pullPage(context: OrganizationContext): Promise<ChangesPage> {
+  const { orgId, device, api, database } = context;
+  const { cursor } = await database.read((reader) => getSyncState(reader, orgId));
+  const page = await api.request("get", "/orgs/{org}/changes", {
+    params: { org: orgId },
+    query: { since: cursor ?? undefined },
+    timeoutMs: SYNC_REQUEST_TIMEOUT_MS,
+  });
+  if (typeof page.cursor !== "string") throw createTransientError("unexpected_response");
+
+  const receivedAtMs = device.getTime();
+  await database.write(async (transaction) => {
+    await saveServerTime(transaction, page.serverTime, receivedAtMs);
+    await applyPage(transaction, context, page);
+  });
+  return page;
+}

@@ -1,0 +1,84 @@
+import { formatWorkOrderNumber } from "@/domain/workOrder";
+import type { Reader } from "@/services/database/database";
+import {
+  selectQueueItems,
+  type QueueAction,
+  type QueueEntity,
+  type QueueItem,
+} from "@/services/database/queueItems";
+import { LIST, toList } from "@/services/database/sql";
+import type { PauseCode } from "@/services/database/syncStates";
+import { getDistinctValues } from "@/utils/collections";
+
+export interface OrganizationQueueCount {
+  orgId: string;
+  orgName: string | null;
+  /** Includes the refused items. */
+  pendingCount: number;
+  refusedCount: number;
+  pauseCode: PauseCode | null;
+}
+
+export interface SyncedItem {
+  id: number;
+  entity: QueueEntity;
+  entityId: string;
+  action: QueueAction;
+  woId: string | null;
+  subject: string;
+  syncedAt: string;
+}
+
+/** `workOrderLabel` is `#1042` or a short reference, and null for an asset's items. */
+export type Labeled<Item> = Item & { workOrderLabel: string | null };
+
+/** Lists the organizations that have queue items. */
+export function listQueueCounts(reader: Reader): Promise<OrganizationQueueCount[]> {
+  return reader.getAll(`
+    SELECT counts.*, organizations.data ->> 'name' AS orgName, pause_code AS pauseCode
+    FROM (
+      SELECT org_id AS orgId, count(*) AS pendingCount, sum(is_refused) AS refusedCount
+      FROM queue_items GROUP BY org_id
+    ) AS counts
+    LEFT JOIN organizations ON organizations.id = counts.orgId
+    LEFT JOIN sync_states ON sync_states.org_id = counts.orgId
+  `);
+}
+
+async function addWorkOrderLabels<Item extends { woId: string | null }>(
+  reader: Reader,
+  items: readonly Item[],
+): Promise<Labeled<Item>[]> {
+  const workOrders = await reader.getAll<{ id: string; number: number | null }>(
+    `SELECT id, number FROM work_orders WHERE id IN ${LIST}`,
+    [toList(getDistinctValues(items.map((item) => item.woId)))],
+  );
+  const labels = new Map(workOrders.map((order) => [order.id, formatWorkOrderNumber(order)]));
+  return items.map((item) => ({ ...item, workOrderLabel: labels.get(item.woId ?? "") ?? null }));
+}
+
+/** Lists refused items first, then the others in about the order in which they are sent. */
+export async function listPendingItems(
+  reader: Reader,
+  orgId: string,
+  limit: number,
+): Promise<Labeled<QueueItem>[]> {
+  const condition = "org_id = ? ORDER BY is_refused DESC, entity <> 'media', id LIMIT ?";
+  return addWorkOrderLabels(reader, await selectQueueItems(reader, condition, [orgId, limit]));
+}
+
+/** Lists the latest item of each record that was synced at or after `since`, newest first. */
+export async function listSyncedItems(
+  reader: Reader,
+  orgId: string,
+  since: string,
+): Promise<Labeled<SyncedItem>[]> {
+  const items = await reader.getAll<SyncedItem>(
+    `SELECT max(id) AS id, entity, entity_id AS entityId, action, wo_id AS woId, subject,
+       synced_at AS syncedAt
+     FROM synced_items WHERE org_id = ? AND synced_at >= ?
+     GROUP BY entity_id, action ORDER BY 1 DESC`,
+    [orgId, since],
+  );
+  return addWorkOrderLabels(reader, items);
+}
