@@ -1,5 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { AccessibilityInfo } from "react-native";
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
 jest.mock(
@@ -26,3 +28,8 @@ jest.mock("expo-font", () => ({
 }));
 
 jest.mock("expo-video", () => jest.requireActual("./expoVideoMock"));
+
+// With reduced motion, screens start no animation timers.
+beforeEach(() => {
+  jest.spyOn(AccessibilityInfo, "isReduceMotionEnabled").mockResolvedValue(true);
+});

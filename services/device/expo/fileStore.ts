@@ -1,0 +1,60 @@
+import { Directory, File, Paths } from "expo-file-system";
+import ReactNativeBlobUtil from "react-native-blob-util";
+
+import type { FileStore, StoredFile } from "../fileStore";
+import { toFilePath } from "./fileUri";
+
+/** The path is resolved at each call, because the documents directory moves with an app update. */
+function resolveUri(relativePath: string): string {
+  if (/^\/|^\w+:|(^|\/)\.\.(\/|$)/.test(relativePath)) {
+    throw new Error(`relativePath must stay in the documents directory, received ${relativePath}`);
+  }
+  return Paths.join(Paths.document, relativePath);
+}
+
+function listFilesRecursively(directory: Directory, relativeDirectory: string): StoredFile[] {
+  return directory.list().flatMap((entry) => {
+    const relativePath = [relativeDirectory, entry.name].filter(Boolean).join("/");
+    return entry instanceof Directory
+      ? listFilesRecursively(entry, relativePath)
+      : [{ relativePath, byteSize: entry.size }];
+  });
+}
+
+export function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const expoFileStore: FileStore = {
+  async getDigest(uri) {
+    // expo-crypto needs the whole file in memory. This hashes 1 MB chunks on a native thread.
+    const sha256 = await ReactNativeBlobUtil.fs.hash(toFilePath(uri), "sha256");
+    return { sha256, byteSize: new File(uri).size };
+  },
+
+  async moveIn(uri, relativePath) {
+    const source = new File(uri);
+    // `overwrite` deletes the destination first, which must not happen for a purged source.
+    if (!source.exists) throw new Error(`No temporary file exists at uri ${uri}`);
+    const destination = new File(resolveUri(relativePath));
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await source.move(destination, { overwrite: true });
+  },
+
+  async getUri(relativePath) {
+    const file = new File(resolveUri(relativePath));
+    return file.exists ? file.uri : null;
+  },
+
+  async listFiles(relativeDirectory) {
+    const directory = new Directory(resolveUri(relativeDirectory));
+    if (!directory.exists) return [];
+    return listFilesRecursively(directory, relativeDirectory.replace(/\/$/, ""));
+  },
+
+  deleteFile: async (relativePath) => deleteIfExists(new File(resolveUri(relativePath))),
+  deleteDirectory: async (relativeDirectory) =>
+    deleteIfExists(new Directory(resolveUri(relativeDirectory))),
+  deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
+  getAvailableBytes: async () => Paths.availableDiskSpace ?? null,
+};
