@@ -28,6 +28,29 @@ const configSchema = z.object({
   /** Without both keys, the AWS SDK's default credential chain applies. */
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  /** How many reverse proxies in front of the server append to `X-Forwarded-For`. */
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  /** Without it, there is no password reset and only the command line can invite. */
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  /** Defaults to `no-reply` at the host of `PUBLIC_URL`. */
+  MAIL_FROM: z.string().includes("@").optional(),
+  /** The accepted audiences of Google identity tokens. Empty turns Google sign-in off. */
+  GOOGLE_CLIENT_IDS: listSchema,
+  /** Universal links need these two, and Sign in with Apple needs all four. */
+  IOS_BUNDLE_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  /** The contents of the `.p8` file. Line breaks may be written as `\n`. */
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .startsWith("-----BEGIN PRIVATE KEY-----")
+    .transform((pem) => pem.replaceAll("\\n", "\n"))
+    .optional(),
+  /** Android App Links need these two. */
+  ANDROID_PACKAGE_NAME: z.string().optional(),
+  ANDROID_CERT_FINGERPRINTS: listSchema.pipe(
+    z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, "must be SHA-256, as AB:CD:…")),
+  ),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 

@@ -6,6 +6,13 @@ import type { Config } from "./config";
 import { createPool } from "./database/pool";
 import { createAccessTokens, type AccessTokens } from "./http/accessTokens";
 import { createLogger } from "./logger";
+import { createRateLimits, type RateLimits } from "./modules/auth/rateLimits";
+import {
+  createIdentityProviders,
+  type IdentityProviders,
+} from "./modules/identities/identityProviders";
+import type { Mailer } from "./modules/mail/mailer";
+import { createSmtpMailer } from "./modules/mail/smtpMailer";
 import { createMediaStore } from "./modules/media/createMediaStore";
 import type { MediaStore } from "./modules/media/mediaStore";
 
@@ -16,6 +23,10 @@ export interface Dependencies {
   clock: Clock;
   pool: Pool;
   accessTokens: AccessTokens;
+  rateLimits: RateLimits;
+  identityProviders: IdentityProviders;
+  /** Null when `SMTP_URL` is not set. */
+  mailer: Mailer | null;
   mediaStore: MediaStore;
   /** Returns the address that share links start with, given the URL of the current request. */
   getPublicUrl(requestUrl: string): string;
@@ -37,6 +48,9 @@ export function createDependencies(
     accessTokens: createAccessTokens(config.SECRET_KEY, clock),
     mediaStore: createMediaStore(config),
     getPublicUrl: () => config.PUBLIC_URL,
+    rateLimits: createRateLimits({ pool, clock }),
+    identityProviders: createIdentityProviders(config),
+    mailer: createSmtpMailer(config),
     ...overrides,
   };
 }

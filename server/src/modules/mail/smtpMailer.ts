@@ -1,19 +1,17 @@
 import { createTransport } from "nodemailer";
 
+import type { Config } from "../../config";
 import type { Mailer } from "./mailer";
-
-export interface SmtpSettings {
-  /** For example `smtps://user:password@smtp.example.com`. */
-  url: string;
-  from: string;
-}
 
 // Nodemailer's defaults are minutes long, and an admin's request waits for the invitation email.
 const SMTP_TIMEOUT_MS = 8_000;
 
-export function createSmtpMailer({ url, from }: SmtpSettings): Mailer {
+/** Returns null when `SMTP_URL` is not set. */
+export function createSmtpMailer(config: Config): Mailer | null {
+  if (!config.SMTP_URL) return null;
+  const from = config.MAIL_FROM ?? `Torquemark <no-reply@${new URL(config.PUBLIC_URL).hostname}>`;
   const transport = createTransport({
-    url,
+    url: config.SMTP_URL,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
