@@ -6,6 +6,7 @@ import type { Config } from "./config";
 import { createPool } from "./database/pool";
 import { createAccessTokens, type AccessTokens } from "./http/accessTokens";
 import { createLogger } from "./logger";
+import { createNotificationHub, type NotificationHub } from "./modules/events/notificationHub";
 import { createRateLimits, type RateLimits } from "./modules/auth/rateLimits";
 import {
   createIdentityProviders,
@@ -23,6 +24,7 @@ export interface Dependencies {
   clock: Clock;
   pool: Pool;
   accessTokens: AccessTokens;
+  notificationHub: NotificationHub;
   rateLimits: RateLimits;
   identityProviders: IdentityProviders;
   /** Null when `SMTP_URL` is not set. */
@@ -51,10 +53,12 @@ export function createDependencies(
     rateLimits: createRateLimits({ pool, clock }),
     identityProviders: createIdentityProviders(config),
     mailer: createSmtpMailer(config),
+    notificationHub: createNotificationHub(config.DATABASE_URL, logger),
     ...overrides,
   };
 }
 
 export async function closeDependencies(dependencies: Dependencies): Promise<void> {
+  await dependencies.notificationHub.close();
   await dependencies.pool.end();
 }

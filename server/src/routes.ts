@@ -2,7 +2,12 @@ import { BEARER_SCHEME_NAME } from "./http/authentication";
 import { createRouter } from "./http/router";
 import { passwordRoutes } from "./modules/account/passwordRoutes";
 import { accountRoutes } from "./modules/account/routes";
+import { activityRoutes } from "./modules/activity/routes";
+import { assetRoutes } from "./modules/assets/routes";
 import { authRoutes } from "./modules/auth/routes";
+import { changeRoutes } from "./modules/changes/routes";
+import { eventRoutes } from "./modules/events/routes";
+import { evidenceRoutes } from "./modules/evidence/routes";
 import { groupRoutes } from "./modules/groups/routes";
 import { healthRoutes } from "./modules/health/routes";
 import { identityRoutes } from "./modules/identities/routes";
@@ -16,8 +21,11 @@ import { organizationSettingsRoutes } from "./modules/organizationSettings/route
 import { rootCauseRoutes } from "./modules/rootCauses/routes";
 import { shareLinkRoutes } from "./modules/shareLinks/routes";
 import { sharedReportRoutes } from "./modules/sharedReports/routes";
+import { stepResultRoutes } from "./modules/stepResults/routes";
+import { batchRoutes } from "./modules/sync/routes";
 import { templateRoutes } from "./modules/templates/routes";
 import { twoFactorRoutes } from "./modules/twoFactor/routes";
+import { workOrderRoutes } from "./modules/workOrders/routes";
 
 export const routes = createRouter();
 
@@ -39,6 +47,14 @@ routes.route("/", importRoutes);
 routes.route("/", mediaRoutes);
 routes.route("/", shareLinkRoutes);
 routes.route("/", sharedReportRoutes);
+routes.route("/", activityRoutes);
+routes.route("/", assetRoutes);
+routes.route("/", changeRoutes);
+routes.route("/", eventRoutes);
+routes.route("/", evidenceRoutes);
+routes.route("/", stepResultRoutes);
+routes.route("/", batchRoutes);
+routes.route("/", workOrderRoutes);
 
 routes.openAPIRegistry.registerComponent("securitySchemes", BEARER_SCHEME_NAME, {
   type: "http",

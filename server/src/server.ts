@@ -39,6 +39,8 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
     // `close` leaves a keep-alive connection open when it becomes idle later.
     const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     const timeoutTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    // Event streams never finish by themselves.
+    await dependencies.notificationHub.close();
     await closed;
     clearInterval(idleTimer);
     clearTimeout(timeoutTimer);

@@ -11,6 +11,8 @@ export function createPool(config: Config, logger: Logger): Pool {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Queries that are awaited together on one client then share a round trip.
+    pipeline: true,
   });
   // An `error` event without a listener ends the process, and PostgreSQL emits one on restart.
   // The pool listens only on idle clients; a client in use reports through its next query.

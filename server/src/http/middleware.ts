@@ -23,7 +23,7 @@ export const logRequest = createMiddleware<AppEnvironment>(async (c, next) => {
   );
 });
 
-const BUFFERED_CONTENT_TYPE_PATTERN = /json|x-www-form-urlencoded/i;
+const BUFFERED_CONTENT_TYPE_PATTERN = /^[^;]*(json|x-www-form-urlencoded)/i;
 
 function throwTooLargeError(): never {
   throw new ApiError(413, "too_large", "The request is larger than 5 MB.");

@@ -38,7 +38,9 @@ export const assetWriteSchema = z
     brand: nameSchema,
     model: nameSchema,
     serial: nameSchema,
-    qrValue: codeSchema.nullish().openapi({ description: "Generated when absent or null." }),
+    qrValue: codeSchema
+      .nullish()
+      .openapi({ description: "Generated when null, or absent on a new asset." }),
     photoPath: mediaPathSchema.nullish(),
     name: nameSchema.nullish(),
     location: nameSchema.nullish(),

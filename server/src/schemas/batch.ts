@@ -1,5 +1,7 @@
 import { z } from "@hono/zod-openapi";
 
+import { LIMITS } from "@domain/limits";
+
 import { assetSchema, assetWriteSchema } from "./asset";
 import { evidenceSchema, evidenceWriteSchema } from "./evidence";
 import { checklistItemIdSchema, errorSchema, idSchema, timestampSchema } from "./primitives";
@@ -34,6 +36,13 @@ export const batchWriteSchema = z
     }),
   ])
   .openapi("BatchWrite");
+
+/** The route validates each write separately, so that an invalid one refuses only itself. */
+export const batchRequestSchema = z.object({
+  writes: z
+    .array(z.unknown().openapi({ allOf: [{ $ref: "#/components/schemas/BatchWrite" }] }))
+    .max(LIMITS.batchWriteCount),
+});
 
 export const batchResultSchema = z
   .object({

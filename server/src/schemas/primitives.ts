@@ -12,7 +12,16 @@ export const idSchema = z.uuid().lowercase();
 /** The ID of a step, field or evidence slot inside a checklist template. */
 export const checklistItemIdSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$/);
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+const MAX_TIMESTAMP_MS = Date.UTC(3000, 0, 1);
+
+function isSupportedTimestamp(timestamp: string): boolean {
+  const timeMs = Date.parse(timestamp);
+  return timeMs >= 0 && timeMs < MAX_TIMESTAMP_MS;
+}
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine(isSupportedTimestamp, "must be between the years 1970 and 2999");
 
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 

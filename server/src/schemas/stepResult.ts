@@ -9,7 +9,7 @@ import {
 } from "./primitives";
 
 export const stepValuesSchema = z
-  .record(z.string(), z.union([z.number(), z.boolean(), textSchema]))
+  .record(checklistItemIdSchema, z.union([z.number(), z.boolean(), textSchema]))
   .openapi("StepValues", { description: "Keyed by field ID." });
 
 export const stepResultSchema = z

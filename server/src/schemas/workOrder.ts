@@ -119,6 +119,7 @@ export const workOrderDetailSchema = workOrderSchema
   })
   .openapi("WorkOrderDetail");
 
+export type Recurrence = z.infer<typeof recurrenceSchema>;
 export type WorkOrder = z.infer<typeof workOrderSchema>;
 export type WorkOrderWrite = z.infer<typeof workOrderWriteSchema>;
 export type WorkOrderDetail = z.infer<typeof workOrderDetailSchema>;

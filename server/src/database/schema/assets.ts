@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { bigint, index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { ASSET_KINDS } from "@domain/asset";
@@ -33,6 +34,9 @@ export const assets = pgTable(
     unique("assets_serial_unique").on(table.orgId, table.normalizedSerial),
     unique("assets_qr_value_unique").on(table.orgId, table.qrValue),
     index().on(table.orgId, table.revision),
+    index()
+      .on(table.photoPath)
+      .where(sql`${table.photoPath} is not null`),
     createOrganizationPolicy(table.orgId),
   ],
 );

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -71,6 +72,10 @@ export const evidence = pgTable(
   },
   (table) => [
     index().on(table.woId),
+    index().on(table.remotePath),
+    index()
+      .on(table.posterPath)
+      .where(sql`${table.posterPath} is not null`),
     index().on(table.orgId, table.revision),
     foreignKey({
       name: "evidence_work_order_fk",

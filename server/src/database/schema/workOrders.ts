@@ -84,6 +84,9 @@ export const workOrders = pgTable(
       .on(table.shareToken)
       .where(sql`${table.shareToken} is not null`),
     index().on(table.orgId, table.revision),
+    index()
+      .on(table.reportPath)
+      .where(sql`${table.reportPath} is not null`),
     index().on(table.orgId, table.assignmentRevision),
     index().on(table.orgId, table.templateId, table.templateVersion),
     index("work_orders_active_index")

@@ -1,0 +1,96 @@
+import { eq, getTableColumns, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+
+import { equalsAny } from "../../database/lookup";
+import type { OrganizationTransaction } from "../../database/organizationTransaction";
+import { assets } from "../../database/schema/assets";
+import { evidence, stepResults } from "../../database/schema/results";
+import { workOrders } from "../../database/schema/workOrders";
+import type { Asset } from "../../schemas/asset";
+import type { ChangesPage } from "../../schemas/changes";
+import type { WorkOrder } from "../../schemas/workOrder";
+import { toAsset } from "../assets/assetRecord";
+import { toEvidence } from "../evidence/evidenceRecord";
+import { toStepResult } from "../stepResults/stepResultRecord";
+import { toWorkOrder } from "../workOrders/workOrderRecord";
+
+export type PageRecords = Omit<
+  ChangesPage,
+  "cursor" | "hasMore" | "serverTime" | "snapshotProgress"
+>;
+
+export const EMPTY_RECORDS: PageRecords = {
+  organization: null,
+  workOrders: [],
+  stepResults: [],
+  evidence: [],
+  assets: [],
+  templates: [],
+  rootCauses: [],
+  members: [],
+  groups: [],
+  removedWorkOrderIds: [],
+};
+
+/** The rows of one page. An order that is sent whole can take a page past it. */
+export const PAGE_ROW_COUNT = 2000;
+/** The most orders that one page sends whole, with all their results. */
+export const PAGE_WHOLE_ORDER_COUNT = 200;
+
+const { signatures, fieldUpdatedAt, ...summaryColumns } = getTableColumns(workOrders);
+
+export async function selectWorkOrders(
+  { db, actor }: OrganizationTransaction,
+  condition: SQL | undefined,
+): Promise<WorkOrder[]> {
+  const rows = await db.select(summaryColumns).from(workOrders).where(condition);
+  return rows.map((row) => toWorkOrder(row, actor));
+}
+
+export async function selectAssets(
+  { db }: OrganizationTransaction,
+  condition: SQL | undefined,
+): Promise<Asset[]> {
+  return (await db.select().from(assets).where(condition)).map(toAsset);
+}
+
+/** Selects step results and evidence by one condition on the columns that they share. */
+export async function selectResults(
+  { db }: OrganizationTransaction,
+  getCondition: (columns: { woId: PgColumn; revision: PgColumn }) => SQL | undefined,
+): Promise<Pick<PageRecords, "stepResults" | "evidence">> {
+  const [stepResultRows, evidenceRows] = await Promise.all([
+    db.select().from(stepResults).where(getCondition(stepResults)),
+    db.select().from(evidence).where(getCondition(evidence)),
+  ]);
+  return { stepResults: stepResultRows.map(toStepResult), evidence: evidenceRows.map(toEvidence) };
+}
+
+/**
+ * Returns how many of `workOrderIds`, counted from the first, fit in one page together with their
+ * results. It is at least one, so that paging always advances.
+ */
+export async function countOrdersThatFit(
+  { db }: OrganizationTransaction,
+  workOrderIds: readonly string[],
+): Promise<number> {
+  if (workOrderIds.length <= 1) return workOrderIds.length;
+
+  const rows = await db
+    .select({
+      id: workOrders.id,
+      stepResultCount: db.$count(stepResults, eq(stepResults.woId, workOrders.id)),
+      evidenceCount: db.$count(evidence, eq(evidence.woId, workOrders.id)),
+    })
+    .from(workOrders)
+    .where(equalsAny(workOrders.id, workOrderIds));
+  const rowCountsById = new Map(
+    rows.map((row) => [row.id, 1 + row.stepResultCount + row.evidenceCount]),
+  );
+
+  let rowCount = 0;
+  const lastIndex = workOrderIds.findIndex(
+    (id) => (rowCount += rowCountsById.get(id) ?? 0) >= PAGE_ROW_COUNT,
+  );
+  return lastIndex === -1 ? workOrderIds.length : lastIndex + 1;
+}

@@ -1,0 +1,39 @@
+import { createRoute, z } from "@hono/zod-openapi";
+
+import { runOrganizationRead } from "../../database/organizationTransaction";
+import { authenticated } from "../../http/authentication";
+import {
+  createRouter,
+  describeErrors,
+  describeJsonResponse,
+  orgParamsSchema,
+} from "../../http/router";
+import { changesPageSchema } from "../../schemas/changes";
+import { readChanges } from "./readChanges";
+
+export const changeRoutes = createRouter();
+
+changeRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    method: "get",
+    path: "/orgs/{org}/changes",
+    summary: "Get one page of what changed since a cursor",
+    description:
+      "Without `since`, the pages hold everything: first reference data and the caller's active " +
+      "orders, then all assets, then summaries of completed orders. Repeat while `hasMore`.",
+    request: { params: orgParamsSchema, query: z.object({ since: z.string().optional() }) },
+    responses: {
+      200: describeJsonResponse(changesPageSchema, "One page."),
+      ...describeErrors(401, 403, 422),
+    },
+  }),
+  async (c) => {
+    const page = await runOrganizationRead(
+      c.var.dependencies,
+      { orgId: c.req.valid("param").org, uid: c.var.auth.uid },
+      (transaction) => readChanges(transaction, c.req.valid("query").since),
+    );
+    return c.json(page, 200);
+  },
+);

@@ -1,0 +1,69 @@
+import { SYNC_ERROR_CODES } from "@domain/errorCodes";
+
+import { defineBulkWrite } from "../../database/bulkWrite";
+import type { OrganizationWriteTransaction } from "../../database/organizationTransaction";
+import { idempotencyRecords } from "../../database/schema/audit";
+import type { BatchResult, BatchWrite } from "../../schemas/batch";
+import { findIdempotencyRecords } from "./lookups";
+
+type IdempotencyRecord = typeof idempotencyRecords.$inferSelect;
+
+export interface IdempotencyLog {
+  /** Returns the first result under the write's key, or calls `apply` and remembers its result. */
+  applyOnce(write: BatchWrite, apply: () => BatchResult): BatchResult;
+  save(): Promise<void>;
+}
+
+const insertIdempotencyRecords = defineBulkWrite(idempotencyRecords);
+
+const KEY_REUSED_RESULT: BatchResult = {
+  status: 422,
+  error: {
+    code: "idempotency_key_reused",
+    message: "This idempotency key was already used for another record.",
+  },
+};
+
+function getTarget(write: BatchWrite): string {
+  const id = write.entity === "stepResult" ? `${write.woId}/${write.stepId}` : write.id;
+  return `${write.entity}/${id}`;
+}
+
+/** Other refusals change nothing and can succeed later, so a replay evaluates them again. */
+function isFinalResult({ status, error }: BatchResult): boolean {
+  return status === 200 || error?.code === SYNC_ERROR_CODES.orderClosed;
+}
+
+/** The transaction holds the organization's lock, so a concurrent replay waits and then hits. */
+export async function loadIdempotencyLog(
+  { db, client, orgId, actor, now }: OrganizationWriteTransaction,
+  writes: readonly BatchWrite[],
+): Promise<IdempotencyLog> {
+  const keys = writes.map((write) => write.idempotencyKey);
+  const storedRecords = await findIdempotencyRecords(db, keys);
+  const recordsByKey = new Map(storedRecords.map((record) => [record.key, record]));
+  const newRecords: IdempotencyRecord[] = [];
+  const createdAt = now.toISOString();
+
+  return {
+    applyOnce(write, apply) {
+      const key = write.idempotencyKey;
+      if (key === undefined) return apply();
+
+      const target = getTarget(write);
+      const firstRecord = recordsByKey.get(key);
+      if (firstRecord)
+        return firstRecord.target === target ? firstRecord.result : KEY_REUSED_RESULT;
+
+      const result = apply();
+      if (isFinalResult(result)) {
+        const record = { orgId, uid: actor.uid, key, target, result, createdAt };
+        recordsByKey.set(key, record);
+        newRecords.push(record);
+      }
+      return result;
+    },
+
+    save: () => insertIdempotencyRecords(client, newRecords),
+  };
+}

@@ -1,0 +1,50 @@
+import { createRoute } from "@hono/zod-openapi";
+
+import { runOrganizationWrite } from "../../database/organizationTransaction";
+import { createValidationError } from "../../errors";
+import { authenticated } from "../../http/authentication";
+import {
+  createRouter,
+  describeErrors,
+  describeJsonBody,
+  describeJsonResponse,
+  orgParamsSchema,
+} from "../../http/router";
+import { batchRequestSchema, batchResponseSchema, batchWriteSchema } from "../../schemas/batch";
+import { applyWrites, toRefusal } from "./applyWrites";
+
+export const batchRoutes = createRouter();
+
+batchRoutes.openAPIRegistry.register("BatchWrite", batchWriteSchema);
+
+batchRoutes.openapi(
+  createRoute({
+    ...authenticated,
+    method: "post",
+    path: "/orgs/{org}/batch",
+    summary: "Apply many writes in order, with one result for each",
+    request: { params: orgParamsSchema, body: describeJsonBody(batchRequestSchema) },
+    responses: {
+      200: describeJsonResponse(batchResponseSchema, "The results, in the order of the writes."),
+      ...describeErrors(400, 401, 403, 413, 422),
+    },
+  }),
+  async (c) => {
+    const { dependencies, auth } = c.var;
+    const parsedWrites = c.req
+      .valid("json")
+      .writes.map((write) => batchWriteSchema.safeParse(write));
+    const validWrites = parsedWrites.flatMap(({ data }) => data ?? []);
+
+    const results = await runOrganizationWrite(
+      dependencies,
+      { orgId: c.req.valid("param").org, uid: auth.uid },
+      (transaction) => applyWrites(transaction, validWrites),
+    );
+
+    parsedWrites.forEach(({ error }, index) => {
+      if (error) results.splice(index, 0, toRefusal(createValidationError(error)));
+    });
+    return c.json({ results, serverTime: dependencies.clock().toISOString() }, 200);
+  },
+);
