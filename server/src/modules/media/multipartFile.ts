@@ -1,4 +1,5 @@
 import { finished, Readable } from "node:stream";
+import type { ReadableStream } from "node:stream/web";
 
 import type { HttpBindings } from "@hono/node-server";
 import busboy, { type Busboy } from "busboy";
@@ -59,7 +60,9 @@ function assertContentLength(c: Context, maxBytes: number): void {
 /** Prefers Node's own stream, because its web adapter buffers thousands of chunks on Node 20. */
 function openRequestBody(c: Context): Readable {
   const bindings: Partial<HttpBindings> | undefined = c.env;
-  return bindings?.incoming ?? Readable.from(c.req.raw.body ?? [], { objectMode: false });
+  if (bindings?.incoming) return bindings.incoming;
+  const body = c.req.raw.body as ReadableStream<Uint8Array> | null;
+  return body ? Readable.fromWeb(body) : Readable.from([]);
 }
 
 function createParser(c: Context, maxBytes: number): Busboy {
