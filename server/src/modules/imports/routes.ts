@@ -1,11 +1,10 @@
+import { buffer } from "node:stream/consumers";
+
 import { createRoute, z } from "@hono/zod-openapi";
-import type { HonoRequest } from "hono";
-import { bodyLimit } from "hono/body-limit";
 
 import { LIMITS } from "@domain/limits";
 
 import { runOrganizationRead, runOrganizationWrite } from "../../database/organizationTransaction";
-import { createInvalidRequestError } from "../../errors";
 import { authenticated } from "../../http/authentication";
 import {
   createRouter,
@@ -14,32 +13,15 @@ import {
   orgParamsSchema,
 } from "../../http/router";
 import { assetImportResultSchema, type AssetImportResult } from "../../schemas/imports";
-import { createFileSizeError } from "../spreadsheets/importLimits";
+import { MULTIPART_FILE_BODY, receiveMultipartFile } from "../media/multipartFile";
 import { readTable } from "../spreadsheets/readTable";
 import { importAssets } from "./importAssets";
 import { countChanges, type ImportResult } from "./importResult";
 import { ASSET_FORMAT, type ImportedAsset } from "./planAssetChanges";
 
-const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const MAX_REPORTED_ERROR_COUNT = 100;
 const PREVIEW_ROW_COUNT = 10;
 const PREVIEW_ORDER = ["update", "create", "unchanged"];
-
-const limitUploadSize = bodyLimit({
-  maxSize: LIMITS.importBytes + MULTIPART_OVERHEAD_BYTES,
-  onError: () => {
-    throw createFileSizeError();
-  },
-});
-
-async function readUploadedFile(request: HonoRequest): Promise<Buffer> {
-  const form = await request.formData().catch(() => undefined);
-  const file = form?.get("file");
-  if (!(file instanceof File)) {
-    throw createInvalidRequestError("Send the spreadsheet as the multipart field `file`.");
-  }
-  return Buffer.from(await file.arrayBuffer());
-}
 
 function toResponseBody({
   isApplied,
@@ -69,34 +51,21 @@ export const importRoutes = createRouter();
 
 importRoutes.openapi(
   createRoute({
+    ...authenticated,
     method: "post",
     path: "/orgs/{org}/assets/import",
     summary: "Import assets from a CSV or XLSX file, all or nothing (manager)",
-    security: authenticated.security,
-    middleware: [authenticated.middleware, limitUploadSize] as const,
     request: {
       params: orgParamsSchema,
       query: z.object({ dryRun: z.enum(["true", "false"]) }),
-      body: {
-        required: true,
-        content: {
-          // Not a zod schema, which would read the file before the caller's role is checked.
-          "multipart/form-data": {
-            schema: {
-              type: "object",
-              required: ["file"],
-              properties: { file: { type: "string", format: "binary" } },
-            },
-          },
-        },
-      },
+      body: MULTIPART_FILE_BODY,
     },
     responses: {
       200: describeJsonResponse(
         assetImportResultSchema,
         "The outcome, also of a file with errors.",
       ),
-      ...describeErrors(401, 403, 413, 422),
+      ...describeErrors(400, 401, 403, 413, 422),
     },
   }),
   async (c) => {
@@ -110,7 +79,10 @@ importRoutes.openapi(
 
     // The file is read between two transactions, so that the upload holds no lock.
     await runOrganizationRead(dependencies, access, async () => {});
-    const table = await readTable(await readUploadedFile(c.req), ASSET_FORMAT);
+    const bytes = await receiveMultipartFile(c, LIMITS.importBytes, (file) =>
+      buffer(file.readChunks(LIMITS.importBytes)),
+    );
+    const table = await readTable(bytes, ASSET_FORMAT);
     const result = await runOrganizationWrite(dependencies, access, (transaction) =>
       importAssets(transaction, table, { isDryRun }),
     );

@@ -31,7 +31,9 @@ function writeCsv(records: ExportValue[][]): Buffer {
 
 function toXlsxCell(value: ExportValue): CellObject | null {
   if (typeof value === "number") return { t: "n", v: value };
-  return value ? { t: "s", v: value, z: TEXT_NUMBER_FORMAT } : null;
+  if (!value) return null;
+  // XLSX reads `_x0041_` as the letter A, and SheetJS does not escape that sequence.
+  return { t: "s", v: value.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_"), z: TEXT_NUMBER_FORMAT };
 }
 
 function writeXlsx(records: ExportValue[][], table: ExportTable): Buffer {

@@ -1,0 +1,195 @@
+import { describe, expect, it } from "vitest";
+
+import { parseInvitationCode } from "@domain/accountLinks";
+
+import {
+  insertGroup,
+  insertMember,
+  insertOrganization,
+  insertTeam,
+  insertUser,
+  type Team,
+} from "../support/builders";
+import { createTestCli } from "../support/cli";
+import { createTestServer } from "../support/testServer";
+
+const server = await createTestServer();
+const { runCommand } = createTestCli(server.dependencies.config.DATABASE_URL);
+
+function runFor(team: Team, ...commandArguments: string[]) {
+  return runCommand([...commandArguments, "--org", team.orgId]);
+}
+
+async function getResource(team: Team, name: "members" | "groups" | "invitations") {
+  return (await server.request("GET", `/orgs/${team.orgId}/${name}`, { as: team.admin })).body[
+    name
+  ];
+}
+
+describe("member", () => {
+  it("invites with a role and a group", async () => {
+    const team = await insertTeam(server);
+    const group = await insertGroup(server, team.orgId, { name: "North" });
+
+    await runFor(
+      team,
+      "member",
+      "invite",
+      "New@Example.com",
+      "--role",
+      "manager",
+      "--group",
+      "north",
+    );
+
+    expect(await getResource(team, "invitations")).toMatchObject([
+      { email: "new@example.com", role: "manager", groupIds: [group.id] },
+    ]);
+  });
+
+  it("invites nobody when a group is unknown", async () => {
+    const team = await insertTeam(server);
+
+    const result = await runFor(team, "member", "invite", "new@example.com", "--group", "North");
+
+    expect(result.exitCode).toBe(1);
+    expect(await getResource(team, "invitations")).toEqual([]);
+  });
+
+  it("lists each member's role and groups", async () => {
+    const team = await insertTeam(server);
+    const group = await insertGroup(server, team.orgId, { name: "North" });
+    await insertMember(server, team.orgId, { displayName: "Night Shift", groupIds: [group.id] });
+
+    expect((await runFor(team, "member", "list")).output).toMatch(
+      /Night Shift +\S+@example.com +technician +North +off/,
+    );
+  });
+
+  it("changes the role of the member with an email", async () => {
+    const team = await insertTeam(server);
+    const { uid, email } = await insertUser(server);
+    await insertMember(server, team.orgId, { uid });
+
+    await runFor(team, "member", "update", email, "--role", "manager");
+
+    expect(await getResource(team, "members")).toContainEqual(
+      expect.objectContaining({ uid, role: "manager" }),
+    );
+  });
+
+  it("adds and removes groups and keeps the others", async () => {
+    const team = await insertTeam(server);
+    const kept = await insertGroup(server, team.orgId);
+    const removed = await insertGroup(server, team.orgId);
+    const added = await insertGroup(server, team.orgId);
+    const { uid } = await insertMember(server, team.orgId, { groupIds: [kept.id, removed.id] });
+
+    await runFor(
+      team,
+      "member",
+      "update",
+      uid,
+      "--add-group",
+      added.name,
+      "--remove-group",
+      removed.name,
+    );
+
+    expect(await getResource(team, "members")).toContainEqual(
+      expect.objectContaining({ uid, groupIds: [kept.id, added.id] }),
+    );
+  });
+
+  it("ends a removed member's access", async () => {
+    const team = await insertTeam(server);
+
+    await runFor(team, "member", "remove", team.manager.uid);
+
+    const response = await server.request("GET", `/orgs/${team.orgId}/templates`, {
+      as: team.manager,
+    });
+    expect(response.body.code).toBe("membership_removed");
+  });
+
+  it("refuses to remove the last admin", async () => {
+    const team = await insertTeam(server);
+
+    expect(await runFor(team, "member", "remove", team.admin.uid)).toMatchObject({
+      exitCode: 1,
+      messages: expect.stringContaining("only admin"),
+    });
+  });
+
+  it("resets the two-factor of a user with two memberships", async () => {
+    const team = await insertTeam(server);
+    const { uid } = await insertUser(server, { totpEnrolled: true });
+    await insertMember(server, team.orgId, { uid });
+    await insertMember(server, (await insertOrganization(server)).id, { uid });
+
+    await runFor(team, "member", "reset-totp", uid);
+
+    expect(await getResource(team, "members")).toContainEqual(
+      expect.objectContaining({ uid, totpEnrolled: false }),
+    );
+  });
+});
+
+describe("invitation", () => {
+  it("lists a pending invitation without its secret", async () => {
+    const team = await insertTeam(server);
+    const { secret } = parseInvitationCode(
+      (await runFor(team, "member", "invite", "new@example.com")).output,
+    )!;
+
+    const { output } = await runFor(team, "invitation", "list");
+
+    expect(output).toMatch(/new@example.com +technician/);
+    expect(output).not.toContain(secret);
+  });
+
+  it("revokes the invitation of an email", async () => {
+    const team = await insertTeam(server);
+    await runFor(team, "member", "invite", "new@example.com");
+
+    await runFor(team, "invitation", "revoke", "new@example.com");
+
+    expect(await getResource(team, "invitations")).toMatchObject([{ status: "revoked" }]);
+  });
+});
+
+describe("group", () => {
+  it("creates a group", async () => {
+    const team = await insertTeam(server);
+
+    await runFor(team, "group", "create", "North");
+
+    expect(await getResource(team, "groups")).toMatchObject([{ name: "North" }]);
+  });
+
+  it("lists each group's member count", async () => {
+    const team = await insertTeam(server);
+    const group = await insertGroup(server, team.orgId, { name: "North" });
+    await insertMember(server, team.orgId, { groupIds: [group.id] });
+
+    expect((await runFor(team, "group", "list")).output).toMatch(/North +1 /);
+  });
+
+  it("renames a group", async () => {
+    const team = await insertTeam(server);
+    const { id } = await insertGroup(server, team.orgId, { name: "North" });
+
+    await runFor(team, "group", "rename", "North", "South");
+
+    expect(await getResource(team, "groups")).toMatchObject([{ id, name: "South" }]);
+  });
+
+  it("deletes a group", async () => {
+    const team = await insertTeam(server);
+    await insertGroup(server, team.orgId, { name: "North" });
+
+    await runFor(team, "group", "delete", "North");
+
+    expect(await getResource(team, "groups")).toEqual([]);
+  });
+});
