@@ -1,0 +1,114 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { buffer } from "node:stream/consumers";
+
+import {
+  CreateBucketCommand,
+  BucketAlreadyExists,
+  BucketAlreadyOwnedByYou,
+} from "@aws-sdk/client-s3";
+import { beforeAll, describe, expect, it } from "vitest";
+
+import { createDirectoryMediaStore } from "../../src/modules/media/directoryMediaStore";
+import type { MediaStore } from "../../src/modules/media/mediaStore";
+import { createS3Client, createS3MediaStore } from "../../src/modules/media/s3MediaStore";
+import { createTemporaryDirectory } from "../support/mediaFiles";
+
+function createKey() {
+  return `${randomUUID()}/file.jpg`;
+}
+
+async function* failAfterOneChunk() {
+  yield Buffer.from("partial");
+  throw new Error("source failed");
+}
+
+function defineContract(store: MediaStore) {
+  it("reads back what was written in several chunks", async () => {
+    const [key, chunks] = [createKey(), [randomBytes(300_000), randomBytes(5)]];
+
+    await store.write(key, chunks);
+
+    expect((await buffer(await store.read(key))).equals(Buffer.concat(chunks))).toBe(true);
+  });
+
+  it("reports the size of an object", async () => {
+    const key = createKey();
+
+    const writtenSize = await store.write(key, [Buffer.from("0123456789")]);
+
+    expect([writtenSize, await store.getSize(key)]).toEqual([10, 10]);
+  });
+
+  it("reads an inclusive range", async () => {
+    const key = createKey();
+    await store.write(key, [Buffer.from("0123456789")]);
+
+    const content = await buffer(await store.read(key, { start: 2, end: 4 }));
+
+    expect(content.toString()).toBe("234");
+  });
+
+  it("has no size for a missing key", async () => {
+    expect(await store.getSize(createKey())).toBeNull();
+  });
+
+  it("rejects a read of a missing key", async () => {
+    await expect(store.read(createKey())).rejects.toThrow();
+  });
+
+  it("stores nothing when the content fails", async () => {
+    const key = createKey();
+
+    await expect(store.write(key, failAfterOneChunk())).rejects.toThrow("source failed");
+
+    expect(await store.getSize(key)).toBeNull();
+  });
+
+  it("keeps an existing object when a second write fails", async () => {
+    const key = createKey();
+    await store.write(key, [Buffer.from("complete")]);
+
+    await expect(store.write(key, failAfterOneChunk())).rejects.toThrow();
+
+    expect((await buffer(await store.read(key))).toString()).toBe("complete");
+  });
+
+  it("accepts concurrent writes of the same object", async () => {
+    const [key, content] = [createKey(), randomBytes(100_000)];
+
+    await Promise.all([1, 2, 3].map(() => store.write(key, [content])));
+
+    expect((await buffer(await store.read(key))).equals(content)).toBe(true);
+  });
+}
+
+describe("directory media store", async () => {
+  defineContract(createDirectoryMediaStore(await createTemporaryDirectory()));
+});
+
+const endpoint = process.env.TEST_S3_ENDPOINT;
+if (!endpoint) console.warn("Skipping the S3 media store tests: TEST_S3_ENDPOINT is not set.");
+
+describe.runIf(endpoint)("S3 media store", () => {
+  const settings = {
+    endpoint,
+    bucket: "torquemark-test",
+    region: "us-east-1",
+    credentials: {
+      accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID || "torquemark",
+      secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY || "torquemark-test",
+    },
+  };
+
+  beforeAll(async () => {
+    try {
+      await createS3Client(settings).send(new CreateBucketCommand({ Bucket: settings.bucket }));
+    } catch (error) {
+      const exists =
+        error instanceof BucketAlreadyExists || error instanceof BucketAlreadyOwnedByYou;
+      if (!exists) throw error;
+    }
+  });
+
+  defineContract(createS3MediaStore(settings));
+});
