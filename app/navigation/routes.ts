@@ -12,7 +12,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   // Before a workspace is open
-  SignIn: undefined;
+  SignIn: { email?: string } | undefined;
   TwoFactorCode: { totpChallenge: string };
   ForgotPassword: { email?: string } | undefined;
   ResetPassword: { code?: string } | undefined;

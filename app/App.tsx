@@ -1,0 +1,53 @@
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { RecoveryCodesProvider } from "@/components/account/RecoveryCodes";
+import { ToastProvider } from "@/components/ui";
+import { RuntimeProvider } from "@/contexts/RuntimeContext";
+import type { Runtime } from "@/services/runtime";
+
+import { ErrorBoundary } from "./ErrorBoundary";
+import { RootNavigator } from "./navigation/RootNavigator";
+import { useAppFonts } from "./useAppFonts";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
+  const areFontsReady = useAppFonts();
+  const isSessionReady = useStore(runtime.sessionStore, ({ status }) => status !== "loading");
+  const isReady = areFontsReady && isSessionReady;
+
+  useEffect(() => runtime.start(), [runtime]);
+
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <RuntimeProvider runtime={runtime}>
+          <ToastProvider>
+            <RecoveryCodesProvider>
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+            </RecoveryCodesProvider>
+          </ToastProvider>
+        </RuntimeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card, IconHolder, ProgressBar, Row, SyncBadge, Text, useColors } from "@/components/ui";
+import { RADII, SPACING } from "@/constants/theme";
+import { useNow } from "@/hooks/useNow";
+import { useSyncStatus } from "@/hooks/useSession";
+import type { QueueItem, SyncState } from "@/services/database/queueItems";
+import type { Labeled, SyncedItem } from "@/services/sync/queueQueries";
+import { formatDuration, formatTime } from "@/utils/formatDate";
+import { formatByteProgress, formatCount } from "@/utils/formatNumber";
+import { joinDetails } from "@/utils/formatText";
+
+import { getItemType } from "./describeQueueItem";
+
+const COUNTDOWN_INTERVAL_MS = 1000;
+
+interface QueueItemCardProps {
+  item: Labeled<QueueItem | SyncedItem>;
+  state: SyncState;
+  detail: string;
+  children?: ReactNode;
+}
+
+export function QueueItemCard({ item, state, detail, children }: QueueItemCardProps): ReactElement {
+  const { label, icon } = getItemType(item);
+  return (
+    <Card testID="queue-item" style={styles.card}>
+      <Row gap={10}>
+        <IconHolder icon={icon} />
+        <Row isWrapping gap={SPACING.xs} style={styles.fill}>
+          <View style={styles.texts}>
+            <Text weight="semibold" numberOfLines={2}>
+              {joinDetails(label, item.subject)}
+            </Text>
+            <Text variant="footnote" color="textMuted">
+              {joinDetails(item.workOrderLabel, detail)}
+            </Text>
+          </View>
+          <SyncBadge state={state} />
+        </Row>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+export function ItemError({ children }: { children: ReactNode }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.error, { backgroundColor: colors.dangerTint }]}>
+      <Text variant="footnote" color="danger">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+function RetryCountdown({ item }: { item: QueueItem }): ReactElement {
+  const remainingMs = item.nextAttemptAt - useNow(COUNTDOWN_INTERVAL_MS);
+  const nextTry = remainingMs > 0 ? `Next try in ${formatDuration(remainingMs)}.` : "Trying again.";
+  return <ItemError>{`${item.lastError} ${nextTry}`}</ItemError>;
+}
+
+export function PendingItemCard({ item }: { item: Labeled<QueueItem> }): ReactElement {
+  const upload = useSyncStatus(({ upload }) => (upload?.itemId === item.id ? upload : null));
+
+  if (upload) {
+    const { sentBytes, totalBytes } = upload;
+    return (
+      <QueueItemCard item={item} state="syncing" detail={formatByteProgress(sentBytes, totalBytes)}>
+        <ProgressBar label="Upload" color="info" percent={(100 * sentBytes) / (totalBytes || 1)} />
+      </QueueItemCard>
+    );
+  }
+
+  return (
+    <QueueItemCard item={item} state={item.state} detail={formatCount(item.attempts, "attempt")}>
+      {item.lastError !== null && item.state === "local" && <RetryCountdown item={item} />}
+    </QueueItemCard>
+  );
+}
+
+export function SyncedItemCard({ item }: { item: Labeled<SyncedItem> }): ReactElement {
+  return <QueueItemCard item={item} state="synced" detail={formatTime(item.syncedAt)} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  fill: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  error: { paddingHorizontal: 10, paddingVertical: SPACING.sm, borderRadius: RADII.small },
+});
