@@ -62,7 +62,7 @@ function buildContentSecurityPolicy(styles: string, script: string | undefined):
     "img-src 'self' data:",
     "media-src 'self'",
     "base-uri 'none'",
-    "form-action 'none'",
+    "form-action 'self'",
     "frame-ancestors 'none'",
   ].join("; ");
 }

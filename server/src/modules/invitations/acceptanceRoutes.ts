@@ -13,6 +13,8 @@ import { acceptanceRequestSchema, acceptanceSchema, invitationPreviewSchema } fr
 
 const params = z.object({ id: idSchema });
 
+const optionalBearerSecurity: Record<string, string[]>[] = [{}, { [BEARER_SCHEME_NAME]: [] }];
+
 export const invitationAcceptanceRoutes = createRouter();
 
 invitationAcceptanceRoutes.openapi(
@@ -38,7 +40,7 @@ invitationAcceptanceRoutes.openapi(
     method: "post",
     path: "/invitations/{id}/accept",
     summary: "Accept an invitation, signed in or with a new account",
-    security: [{}, { [BEARER_SCHEME_NAME]: [] }],
+    security: optionalBearerSecurity,
     request: { params, body: describeJsonBody(acceptanceRequestSchema) },
     responses: {
       200: describeJsonResponse(acceptanceSchema, "The membership was created."),
