@@ -1,0 +1,60 @@
+import { type CSSProperties, type ReactElement, useEffect, useState } from "react";
+import { createPortal } from "react-dom";
+import { Image, StyleSheet } from "react-native";
+
+import type { CodeScannerProps } from "@/services/device/nativeViews";
+
+import { useDevSettings } from "../simulation/devSettings";
+import { SAMPLE_MEDIA_URIS } from "./sampleMedia";
+import { emitScan, onScanEmitted } from "./scanEvents";
+
+const SCAN_EVENTS_PER_CODE = 3;
+
+export function FakeCodeScanner({ isTorchOn, onScan }: CodeScannerProps): ReactElement {
+  const isMenuHidden = useDevSettings((settings) => settings.isMenuHidden);
+
+  useEffect(
+    () =>
+      onScanEmitted((code) => {
+        // The real scanner fires for every frame in which the code is visible.
+        for (let eventIndex = 0; eventIndex < SCAN_EVENTS_PER_CODE; eventIndex += 1) onScan(code);
+      }),
+    [onScan],
+  );
+
+  return (
+    <>
+      <Image
+        testID="code-scanner"
+        source={{ uri: SAMPLE_MEDIA_URIS.motor }}
+        style={[StyleSheet.absoluteFill, { opacity: isTorchOn ? 1 : 0.7 }]}
+      />
+      {!isMenuHidden && createPortal(<CodeInput />, document.body)}
+    </>
+  );
+}
+
+function CodeInput(): ReactElement {
+  const [code, setCode] = useState("");
+  return (
+    <input
+      aria-label="Code in front of the camera"
+      placeholder="Dev: type a code, then Enter"
+      value={code}
+      onChange={(event) => setCode(event.target.value)}
+      onKeyDown={(event) => event.key === "Enter" && code && emitScan(code)}
+      style={inputStyle}
+    />
+  );
+}
+
+const inputStyle: CSSProperties = {
+  position: "fixed",
+  top: 112,
+  left: "50%",
+  width: 190,
+  padding: "8px 14px",
+  border: 0,
+  borderRadius: 999,
+  transform: "translateX(-50%)",
+};

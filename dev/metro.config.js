@@ -1,0 +1,11 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source is in the repository root, and expo-sqlite loads WebAssembly in a browser.
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;

@@ -1,0 +1,24 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
+const MACOS_PATHS = [
+  "/Applications/Chromium.app/Contents/MacOS/Chromium",
+  "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
+];
+
+export function findChromium(): string {
+  const { CHROMIUM_PATH } = process.env;
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
+  if (CHROMIUM_PATH && !existsSync(CHROMIUM_PATH)) {
+    throw new Error(`CHROMIUM_PATH must name an executable, received ${CHROMIUM_PATH}`);
+  }
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = CHROMIUM_PATH || [...candidates, ...MACOS_PATHS].find(existsSync);
+  if (!executablePath) {
+    throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
+  }
+  return executablePath;
+}
