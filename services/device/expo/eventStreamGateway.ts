@@ -14,7 +14,7 @@ const IDLE_TIMEOUT_MS = 70_000;
 export type StreamingFetch = (
   url: string,
   options: { headers: Record<string, string>; signal: AbortSignal },
-) => Promise<Pick<Response, "status" | "headers" | "body">>;
+) => Promise<Pick<Response, "headers" | "body">>;
 
 /** Listens to the server's event stream, and reconnects until the registration is replaced. */
 export function createEventStreamGateway(apiUrl: string, fetch: StreamingFetch): PushGateway {
@@ -37,14 +37,13 @@ export function createEventStreamGateway(apiUrl: string, fetch: StreamingFetch):
       IDLE_TIMEOUT_MS,
       async ({ signal, reportProgress }) => {
         const accessToken = await token.getAccessToken();
-        const { status, headers, body } = await fetch(`${apiUrl}/orgs/${token.orgId}/events`, {
+        const { headers, body } = await fetch(`${apiUrl}/orgs/${token.orgId}/events`, {
           headers: { Accept: "text/event-stream", Authorization: `Bearer ${accessToken}` },
           signal,
         });
-        const isStream = headers.get("content-type")?.startsWith("text/event-stream");
-        // After a 401, the pull that this event starts also refreshes the access token.
-        if (isStream || status === 401) emit({ type: "changed", orgId: token.orgId });
-        if (!isStream || !body) return;
+        // An error, or a Wi-Fi login page that answers 200, has another content type.
+        if (!body || !headers.get("content-type")?.startsWith("text/event-stream")) return;
+        emit({ type: "changed", orgId: token.orgId });
 
         const reader = body.getReader();
         const decoder = new TextDecoder();

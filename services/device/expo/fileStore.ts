@@ -1,8 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
-import ReactNativeBlobUtil from "react-native-blob-util";
 
 import type { FileStore, StoredFile } from "../fileStore";
-import { toFilePath } from "./fileUri";
+import { hashFile } from "./blobUtil";
 
 /** The path is resolved at each call, because the documents directory moves with an app update. */
 function resolveUri(relativePath: string): string {
@@ -26,11 +25,7 @@ export function deleteIfExists(entry: File | Directory): void {
 }
 
 export const expoFileStore: FileStore = {
-  async getDigest(uri) {
-    // expo-crypto needs the whole file in memory. This hashes 1 MB chunks on a native thread.
-    const sha256 = await ReactNativeBlobUtil.fs.hash(toFilePath(uri), "sha256");
-    return { sha256, byteSize: new File(uri).size };
-  },
+  getDigest: async (uri) => ({ sha256: await hashFile(uri), byteSize: new File(uri).size }),
 
   async moveIn(uri, relativePath) {
     const source = new File(uri);

@@ -3,11 +3,10 @@ import { Directory, File, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
-import ReactNativeBlobUtil from "react-native-blob-util";
 
 import type { PdfDocument, Sharing } from "../sharing";
+import { previewFileOnIos } from "./blobUtil";
 import { deleteIfExists } from "./fileStore";
-import { toFilePath } from "./fileUri";
 
 const PDF_CONTENT_TYPE = "application/pdf";
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -49,7 +48,7 @@ export const expoSharing: Sharing = {
   async openPdf(document) {
     const file = await createNamedCopy(document);
     if (Platform.OS === "android") await openOnAndroid(file);
-    else await ReactNativeBlobUtil.ios.presentPreview(toFilePath(file.uri));
+    else await previewFileOnIos(file.uri);
   },
 
   async copyText(text) {

@@ -10,14 +10,10 @@ const BACKGROUND_SYNC_TASK_NAME = "torquemark-sync";
 const BACKGROUND_SYNC_INTERVAL_MINUTES = 15;
 
 /** Call this at an entry point's module scope: a background launch renders no component. */
-export function defineBackgroundSyncTask(runSync: () => Promise<unknown>): void {
+export function defineBackgroundSyncTask(runSync: () => Promise<boolean>): void {
   defineTask(BACKGROUND_SYNC_TASK_NAME, async () => {
-    try {
-      await runSync();
-      return BackgroundTaskResult.Success;
-    } catch {
-      return BackgroundTaskResult.Failed;
-    }
+    const isSuccessful = await runSync().catch(() => false);
+    return isSuccessful ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
   });
 }
 
