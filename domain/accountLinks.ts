@@ -13,9 +13,8 @@ export interface InvitationCode {
 // A secret is 32 random bytes in base64url.
 const SECRET = "[A-Za-z0-9_-]{43}";
 const UUID = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}";
-const INVITATION_CODE_PATTERN = new RegExp(`^(${UUID})\\.(${SECRET})$`);
-const PASSWORD_RESET_CODE_PATTERN = new RegExp(`^${SECRET}$`);
-const CODE_PARAMETER_PATTERN = /[?&]code=([\w.-]*[\w-])/;
+const INVITATION_CODE_PATTERN = new RegExp(`(${UUID})\\.(${SECRET})`);
+const PASSWORD_RESET_CODE_PATTERN = new RegExp(`^(${SECRET})$|[?&]code=(${SECRET})`);
 
 export function formatInvitationCode({ id, secret }: InvitationCode): string {
   return `${id}.${secret}`;
@@ -32,18 +31,17 @@ export function formatWebLink(publicUrl: string, kind: AccountLinkKind, code: st
 
 /** `text` is a code or a whole link. Returns null when it holds no invitation code. */
 export function parseInvitationCode(text: string): InvitationCode | null {
-  const [, id, secret] = INVITATION_CODE_PATTERN.exec(extractCode(text)) ?? [];
+  const [, id, secret] = INVITATION_CODE_PATTERN.exec(removeWhitespace(text)) ?? [];
   return id && secret ? { id, secret } : null;
 }
 
 /** `text` is a code or a whole link. Returns null when it holds no password reset code. */
 export function parsePasswordResetCode(text: string): string | null {
-  const code = extractCode(text);
-  return PASSWORD_RESET_CODE_PATTERN.test(code) ? code : null;
+  const [, bareCode, linkCode] = PASSWORD_RESET_CODE_PATTERN.exec(removeWhitespace(text)) ?? [];
+  return bareCode ?? linkCode ?? null;
 }
 
-function extractCode(text: string): string {
-  // Mail clients wrap long lines, so pasted text can have whitespace anywhere.
-  const compactText = text.replace(/\s/g, "");
-  return CODE_PARAMETER_PATTERN.exec(compactText)?.[1] ?? compactText;
+/** Mail clients wrap long lines, so pasted text can have whitespace anywhere. */
+function removeWhitespace(text: string): string {
+  return text.replace(/\s/g, "");
 }

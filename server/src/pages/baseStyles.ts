@@ -32,6 +32,7 @@ a { color: var(--primaryText); }
 .brand, main { max-width: 480px; margin: 0 auto; }
 .wide .brand, .wide main { max-width: 880px; }
 .brand { display: flex; align-items: center; gap: 12px; padding: 12px 16px; font-size: 18px; font-weight: 700; }
+@media (prefers-color-scheme: dark) { .brand img { filter: drop-shadow(0 0 1px var(--text)); } }
 main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; padding: 24px 16px 48px; }
 
 .card {

@@ -209,4 +209,16 @@ describe("a provider that cannot be used", () => {
 
     expect(() => createIdentityProviders(config)).toThrow("APPLE_PRIVATE_KEY");
   });
+
+  it("stops the start when Apple's private key is malformed", () => {
+    const config = parseConfig({
+      ...buildEnvironment("postgres://localhost/unused"),
+      IOS_BUNDLE_ID: "com.example.torquemark",
+      APPLE_TEAM_ID: "TEAM123456",
+      APPLE_KEY_ID: "KEY1234567",
+      APPLE_PRIVATE_KEY: "-----BEGIN PRIVATE KEY-----",
+    });
+
+    expect(() => createIdentityProviders(config)).toThrow("must be a PKCS #8 key");
+  });
 });

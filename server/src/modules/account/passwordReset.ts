@@ -77,7 +77,7 @@ function createInvalidResetCodeError(): ApiError {
   return new ApiError(422, ACCOUNT_ERROR_CODES.invalidResetCode, message);
 }
 
-export function renderPasswordResetEmail(publicUrl: string, to: string, code: string): MailMessage {
+function renderPasswordResetEmail(publicUrl: string, to: string, code: string): MailMessage {
   return renderLinkEmail({
     to,
     subject: "Reset your Torquemark password",

@@ -8,7 +8,7 @@ import { verifyPassword } from "./passwords";
 import { startSessionOrChallenge } from "./sessions";
 import { findPasswordUser, lockUser } from "./users";
 
-export interface PasswordAttempt {
+interface PasswordAttempt {
   email: string;
   password: string;
   clientAddress: string;

@@ -17,7 +17,7 @@ export const RATE_LIMIT_RULES = {
   resetEmailsByAddress: { points: 50, duration: HOUR_SECONDS },
 };
 
-export type RateLimitName = keyof typeof RATE_LIMIT_RULES;
+type RateLimitName = keyof typeof RATE_LIMIT_RULES;
 
 /** Each call takes its own connection, so never make one inside a transaction. */
 export interface RateLimits {

@@ -1,3 +1,5 @@
+import { createPrivateKey } from "node:crypto";
+
 import { createRemoteJWKSet } from "jose";
 
 import type { Config } from "../../config";
@@ -45,5 +47,14 @@ function getAppleGrantSettings(config: Config): AppleGrantSettings | null {
         "APPLE_KEY_ID and APPLE_PRIVATE_KEY",
     );
   }
+  assertPrivateKey(privateKey);
   return { apiUrl: APPLE_API_URL, clientId, teamId, keyId, privateKey };
+}
+
+function assertPrivateKey(pem: string): void {
+  try {
+    createPrivateKey(pem);
+  } catch (cause) {
+    throw new Error("Invalid configuration: APPLE_PRIVATE_KEY must be a PKCS #8 key", { cause });
+  }
 }

@@ -17,7 +17,7 @@ export interface VerifiedIdentity {
 }
 
 export const APPLE_ISSUER = "https://appleid.apple.com";
-export const GOOGLE_ISSUERS = ["https://accounts.google.com", "accounts.google.com"];
+const GOOGLE_ISSUERS = ["https://accounts.google.com", "accounts.google.com"];
 
 const CLOCK_TOLERANCE_SECONDS = 60;
 

@@ -8,7 +8,7 @@ import {
 } from "../../pages/palette";
 import type { MailMessage } from "./mailer";
 
-export interface LinkEmail {
+interface LinkEmail {
   to: string;
   subject: string;
   heading: string;

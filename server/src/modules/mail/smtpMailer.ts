@@ -4,7 +4,7 @@ import type { Config } from "../../config";
 import type { Mailer } from "./mailer";
 
 // Nodemailer's defaults are minutes long, and an admin's request waits for the invitation email.
-const SMTP_TIMEOUT_MS = 8_000;
+const SMTP_TIMEOUT_MS = 20_000;
 
 /** Returns null when `SMTP_URL` is not set. */
 export function createSmtpMailer(config: Config): Mailer | null {

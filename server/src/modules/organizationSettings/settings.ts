@@ -22,7 +22,7 @@ export const organizationChangesSchema = z
   })
   .partial();
 
-export type OrganizationChanges = z.infer<typeof organizationChangesSchema>;
+type OrganizationChanges = z.infer<typeof organizationChangesSchema>;
 
 const ORGANIZATION_COLUMNS = {
   id: organizations.id,
