@@ -16,7 +16,11 @@ const outputDirectory = resolve(serverDirectory, process.argv[2] ?? "dist");
 
 const { metafile } = await build({
   absWorkingDir: serverDirectory,
-  entryPoints: { main: "src/main.ts", admin: "src/cli/main.ts" },
+  entryPoints: {
+    main: "src/main.ts",
+    admin: "src/cli/main.ts",
+    workbookWorker: "src/modules/spreadsheets/workbookWorker.js",
+  },
   outdir: outputDirectory,
   bundle: true,
   packages: "external",

@@ -180,3 +180,20 @@ it.each([
     expect(stdout).toContain("Imported: 4 new");
   },
 );
+
+it("reads an XLSX file in the build", async () => {
+  const env = await createEnvironment();
+  const path = join(buildDirectory, "causes.xlsx");
+  await runAdmin(buildDirectory, env, CREATE_ARGUMENTS);
+  await runAdmin(buildDirectory, env, ["root-cause", "export", path, "--org", "Acme"]);
+
+  const { stdout } = await runAdmin(buildDirectory, env, [
+    "root-cause",
+    "import",
+    path,
+    "--org",
+    "Acme",
+  ]);
+
+  expect(stdout).toContain("0 new, 0 changed, 23 unchanged");
+});

@@ -11,9 +11,11 @@ import {
   type Team,
 } from "../support/builders";
 import { createTestCli } from "../support/cli";
+import { getLink, REJECTED_RECIPIENT, startSmtpInbox } from "../accounts/support/smtpInbox";
 import { createTestServer } from "../support/testServer";
 
 const server = await createTestServer();
+const inbox = await startSmtpInbox();
 const { runCommand } = createTestCli(server.dependencies.config.DATABASE_URL);
 
 function runFor(team: Team, ...commandArguments: string[]) {
@@ -132,6 +134,35 @@ describe("member", () => {
     expect(await getResource(team, "members")).toContainEqual(
       expect.objectContaining({ uid, totpEnrolled: false }),
     );
+  });
+});
+
+describe("member invite with SMTP_URL", () => {
+  async function runInvite(email: string, ...options: string[]) {
+    const { id } = await insertOrganization(server);
+    return runCommand(["member", "invite", email, "--org", id, ...options], {
+      SMTP_URL: inbox.url,
+    });
+  }
+
+  it("emails the link that it prints", async () => {
+    const { output } = await runInvite("mailed@example.com");
+
+    expect(output).toContain(getLink(await inbox.takeMessage("mailed@example.com")));
+  });
+
+  it("sends nothing with --no-send-email", async () => {
+    await runInvite("printed@example.com", "--no-send-email");
+
+    expect(inbox.listMessages("printed@example.com")).toEqual([]);
+  });
+
+  it("prints the link and a warning when the email fails", async () => {
+    expect(await runInvite(REJECTED_RECIPIENT)).toMatchObject({
+      exitCode: 0,
+      output: expect.stringContaining("/link/invitation?code="),
+      messages: expect.stringContaining("the email failed"),
+    });
   });
 });
 

@@ -8,6 +8,7 @@ import { assets } from "../../src/database/schema/assets";
 import { auditEvents } from "../../src/database/schema/audit";
 import { MAX_DECOMPRESSED_BYTES } from "../../src/modules/spreadsheets/importLimits";
 import { insertAsset, insertMember, insertOrganization, insertTeam } from "../support/builders";
+import { followChanges } from "../support/changeFeed";
 import { buildAssetCsv, buildWorkbook, readExample } from "../support/spreadsheets";
 import { createTestServer } from "../support/testServer";
 
@@ -98,13 +99,11 @@ describe("a valid file", () => {
 
   it("reaches the change feed", async () => {
     const manager = await insertManager();
-    const changesPath = `/orgs/${manager.orgId}/changes`;
-    const { cursor } = (await server.request("GET", changesPath, { as: manager })).body;
+    const readNextPage = await followChanges(server, manager);
 
     await upload(manager, EXAMPLE);
 
-    const changes = await server.request("GET", `${changesPath}?since=${cursor}`, { as: manager });
-    expect(changes.body.assets).toHaveLength(4);
+    expect((await readNextPage()).assets).toHaveLength(4);
   });
 
   it("can hold 10,000 assets", async () => {

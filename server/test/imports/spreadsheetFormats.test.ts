@@ -1,3 +1,4 @@
+import { CFB } from "@e965/xlsx";
 import { describe, expect, it } from "vitest";
 
 import { ASSET_FORMAT, planAssetChanges } from "../../src/modules/imports/planAssetChanges";
@@ -138,3 +139,19 @@ it("warns of a second sheet with assets", async () => {
 
   expect(warnings).toEqual(['The sheet "South" is not imported. Only "North" is.']);
 });
+
+it("refuses a small workbook whose hyperlink covers every cell of the sheet", async () => {
+  const archive = CFB.read(buildSerialWorkbook("A-1"), { type: "buffer" });
+  const sheetPath = "/xl/worksheets/sheet1.xml";
+  const hyperlinks = '<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>';
+  const xml = Buffer.from(CFB.find(archive, sheetPath).content).toString();
+  CFB.utils.cfb_add(
+    archive,
+    sheetPath,
+    Buffer.from(xml.replace("</sheetData>", `$&${hyperlinks}`)),
+  );
+
+  const { errors } = await readAssets(CFB.write(archive, { type: "buffer", fileType: "zip" }));
+
+  expect(errors).toMatchObject([{ message: expect.stringContaining("too complex") }]);
+}, 90_000);

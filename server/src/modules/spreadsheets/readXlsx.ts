@@ -1,16 +1,26 @@
+import { once } from "node:events";
 import { finished } from "node:stream/promises";
+import { Worker } from "node:worker_threads";
 
-import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from "@e965/xlsx";
+import { SSF, type CellObject } from "@e965/xlsx";
 import { fromBufferPromise } from "yauzl";
 
 import { ApiError } from "../../errors";
 import { createDecompressedSizeError, MAX_DECOMPRESSED_BYTES } from "./importLimits";
-import { createTextCell, UnreadableFileError, type Cell, type Sheet, type SheetRow } from "./sheet";
+import { createTextCell, UnreadableFileError, type Cell, type Sheet } from "./sheet";
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04", "latin1");
 /** Spreadsheets keep 15 significant digits and replace the rest with zeros. */
 const FIRST_INEXACT_INTEGER = 1e15;
-const MAX_COLUMN_COUNT = 256;
+const WORKER_URL = new URL("./workbookWorker.js", import.meta.url);
+const WORKER_HEAP_LIMIT_MB = 512;
+const WORKER_TIMEOUT_MS = 60_000;
+
+/** What the worker returns for each visible sheet. */
+interface SourceSheet {
+  name: string;
+  rows: { rowNumber: number; cells: (string | CellObject)[] }[];
+}
 
 export function isZipArchive(bytes: Buffer): boolean {
   return bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
@@ -28,14 +38,33 @@ async function assertDecompressedSize(bytes: Buffer): Promise<void> {
   }
 }
 
-async function readWorkbook(bytes: Buffer): Promise<WorkBook> {
+/**
+ * Parsing takes seconds, and a small file can describe a range of billions of cells. In a worker,
+ * neither stops the server from answering other requests.
+ */
+async function parseInWorker(bytes: Buffer): Promise<SourceSheet[]> {
+  const worker = new Worker(WORKER_URL, {
+    workerData: bytes,
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
+  });
+  try {
+    const [sheets] = await once(worker, "message", {
+      signal: AbortSignal.timeout(WORKER_TIMEOUT_MS),
+    });
+    return sheets as SourceSheet[];
+  } finally {
+    await worker.terminate();
+  }
+}
+
+async function readSourceSheets(bytes: Buffer): Promise<SourceSheet[]> {
   try {
     await assertDecompressedSize(bytes);
-    return read(bytes, { dense: true, cellNF: true, cellFormula: false, cellHTML: false });
+    return await parseInWorker(bytes);
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw new UnreadableFileError(
-      "The file is damaged or is not an XLSX workbook. Save it again as XLSX or CSV.",
+      "The file is damaged, too complex or not an XLSX workbook. Save its table as CSV.",
       { cause: error },
     );
   }
@@ -57,31 +86,24 @@ function toNumberCell(
   return { type: "number", text: format === "General" ? String(value) : text, value };
 }
 
-function toCell(source: CellObject): Cell | undefined {
-  if (source.t === "e") {
-    const text = source.w ?? "an error";
-    return {
-      type: "invalid",
-      text,
-      message: `The cell's formula gives ${text}. Correct it or type the value.`,
-    };
-  }
-  if (typeof source.v === "number") return toNumberCell(source.v, source);
-  return createTextCell(String(source.v ?? ""));
-}
-
-function getRows(worksheet: WorkSheet | undefined): SheetRow[] {
-  // `!data` and its rows are sparse arrays, whose holes `flatMap` and `map` skip.
-  return (worksheet?.["!data"] ?? []).flatMap((sourceCells, rowIndex) => {
-    const cells = sourceCells.slice(0, MAX_COLUMN_COUNT).map(toCell);
-    return cells.some(Boolean) ? [{ rowNumber: rowIndex + 1, cells }] : [];
-  });
+function toCell(source: string | CellObject): Cell | undefined {
+  if (typeof source === "string") return createTextCell(source);
+  if (source.t !== "e") return toNumberCell(Number(source.v), source);
+  const text = source.w ?? "an error";
+  return {
+    type: "invalid",
+    text,
+    message: `The cell's formula gives ${text}. Correct it or type the value.`,
+  };
 }
 
 /** Returns the visible sheets in the order of their tabs. */
 export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
-  const workbook = await readWorkbook(bytes);
-  return workbook.SheetNames.filter((_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden).map(
-    (name) => ({ name, rows: getRows(workbook.Sheets[name]), hasDecimalPoint: false }),
-  );
+  return (await readSourceSheets(bytes)).map(({ name, rows }) => ({
+    name,
+    rows: rows
+      .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(toCell) }))
+      .filter(({ cells }) => cells.some(Boolean)),
+    hasDecimalPoint: false,
+  }));
 }
