@@ -34,6 +34,11 @@ export type RootStackParamList = {
 
   // Assets and dispatch
   AssetDetail: { assetId: string };
+  /** Edits the asset `assetId`, or registers one with the other values filled in. */
+  AssetForm: { assetId?: string; serial?: string; qrValue?: string } | undefined;
+  AssetImport: undefined;
+  Scan: undefined;
+  NewWorkOrder: { assetId?: string } | undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

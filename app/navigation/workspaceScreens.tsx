@@ -1,8 +1,14 @@
+import { AssetDetailScreen } from "@/app/assets/AssetDetailScreen";
+import { AssetFormScreen } from "@/app/assets/AssetFormScreen";
+import { AssetImportScreen } from "@/app/assets/AssetImportScreen";
+import { ScanScreen } from "@/app/assets/ScanScreen";
 import { ChangePasswordScreen } from "@/app/settings/ChangePasswordScreen";
 import { DeleteAccountScreen } from "@/app/settings/DeleteAccountScreen";
 import { EditNameScreen } from "@/app/settings/EditNameScreen";
 import { TwoFactorScreen } from "@/app/settings/TwoFactorScreen";
 import { SyncQueueScreen } from "@/app/tabs/SyncQueueScreen";
+import { NewWorkOrderScreen } from "@/app/work-orders/NewWorkOrderScreen";
+import { ManagerOnly } from "@/components/dispatch/ManagerOnly";
 
 import { Stack } from "./stack";
 import { TabNavigator } from "./TabNavigator";
@@ -16,5 +22,12 @@ export const workspaceScreens = (
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="TwoFactor" component={TwoFactorScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Scan" component={ScanScreen} />
+    <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+    <Stack.Group screenLayout={({ children }) => <ManagerOnly>{children}</ManagerOnly>}>
+      <Stack.Screen name="AssetForm" component={AssetFormScreen} />
+      <Stack.Screen name="AssetImport" component={AssetImportScreen} />
+      <Stack.Screen name="NewWorkOrder" component={NewWorkOrderScreen} />
+    </Stack.Group>
   </>
 );

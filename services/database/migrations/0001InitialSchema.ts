@@ -11,6 +11,14 @@ const EDITABLE_RECORD_COLUMNS = `
   data TEXT AS (coalesce(local_data, server_data))
 `;
 
+/** Adds `delta` to the count of a trigger's old or new row. Only listed orders are counted. */
+function getCountUpdateSql(row: "OLD" | "NEW", delta: 1 | -1): string {
+  return `
+    INSERT INTO work_order_counts VALUES (${row}.org_id, ${row}.status,
+      coalesce(${row}.assignee_uid, ''), coalesce(${row}.closed_by, ''), ${delta} * ${row}.is_listed)
+    ON CONFLICT DO UPDATE SET order_count = order_count + excluded.order_count;`;
+}
+
 export const INITIAL_SCHEMA = `
   CREATE TABLE settings (key TEXT PRIMARY KEY, data TEXT NOT NULL);
 
@@ -92,8 +100,33 @@ export const INITIAL_SCHEMA = `
     closed_by TEXT AS (data ->> 'closedBy') STORED
   );
   CREATE INDEX work_orders_by_asset ON work_orders (asset_id, closed_at);
-  CREATE INDEX work_orders_by_status ON work_orders (org_id, is_listed, status, closed_at);
+  -- The trailing columns let the Panel filter and search without reading the rows.
+  CREATE INDEX work_orders_by_status
+    ON work_orders (org_id, is_listed, status, closed_at, assignee_uid, closed_by, number, asset_id);
+  CREATE INDEX work_orders_by_rank
+    ON work_orders (org_id, is_listed, status, panel_rank, deadline, number IS NULL, number, asset_id);
+  CREATE INDEX active_work_orders_by_rank
+    ON work_orders (org_id, is_listed, panel_rank, deadline, number IS NULL, number)
+    WHERE status <> 'completed';
+  CREATE INDEX active_work_orders_by_creation
+    ON work_orders (org_id, is_listed, created_at) WHERE status <> 'completed';
   CREATE INDEX work_orders_revoked ON work_orders (id) WHERE is_revoked = 1;
+
+  -- The Panel's counts, kept by triggers so that reading them does not scan the orders.
+  CREATE TABLE work_order_counts (
+    org_id TEXT NOT NULL,
+    status TEXT NOT NULL,
+    assignee_uid TEXT NOT NULL,
+    closed_by TEXT NOT NULL,
+    order_count INTEGER NOT NULL,
+    PRIMARY KEY (org_id, status, assignee_uid, closed_by)
+  ) WITHOUT ROWID;
+  CREATE TRIGGER work_orders_after_insert AFTER INSERT ON work_orders
+    BEGIN ${getCountUpdateSql("NEW", 1)} END;
+  CREATE TRIGGER work_orders_after_update AFTER UPDATE ON work_orders
+    BEGIN ${getCountUpdateSql("OLD", -1)} ${getCountUpdateSql("NEW", 1)} END;
+  CREATE TRIGGER work_orders_after_delete AFTER DELETE ON work_orders
+    BEGIN ${getCountUpdateSql("OLD", -1)} END;
 
   CREATE TABLE step_results (
     ${EDITABLE_RECORD_COLUMNS},

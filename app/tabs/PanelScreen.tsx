@@ -1,0 +1,99 @@
+import { useCallback, type ReactElement } from "react";
+
+import type { TabScreenProps } from "@/app/navigation/routes";
+import { CardList } from "@/components/lists/CardList";
+import { DownloadPlaceholder, DownloadProgress } from "@/components/lists/FirstDownload";
+import { ManagerFilters } from "@/components/panel/ManagerFilters";
+import { PanelEmptyState } from "@/components/panel/PanelEmptyState";
+import { PanelTabs } from "@/components/panel/PanelTabs";
+import { WorkOrderCard } from "@/components/panel/WorkOrderCard";
+import { ScanActionBar } from "@/components/scan/ScanActionBar";
+import { SignedInScreen } from "@/components/sync/SignedInScreen";
+import { ErrorState, FilterChip, FilterChipRow, SearchField, SkeletonList } from "@/components/ui";
+import { canManage } from "@/domain/permissions";
+import { usePanel } from "@/hooks/panel/usePanel";
+import { useDownloadState } from "@/hooks/useDownloadState";
+import { useNow } from "@/hooks/useNow";
+import { useWorkspace } from "@/hooks/useSession";
+import { EMPTY_PANEL_FILTER } from "@/services/panel/panelFilter";
+
+export function PanelScreen({ navigation }: TabScreenProps<"Panel">): ReactElement {
+  const { actor } = useWorkspace();
+  const { view, counts, list, selectTab, changeFilter, toggleSort } = usePanel();
+  const download = useDownloadState();
+  const nowMs = useNow();
+  const isManager = canManage(actor.role);
+
+  const openWorkOrder = useCallback(
+    (workOrderId: string) => navigation.navigate("WorkOrder", { workOrderId }),
+    [navigation],
+  );
+  const createAction = { label: "New order", onPress: () => navigation.navigate("NewWorkOrder") };
+
+  function renderEmptyState(): ReactElement {
+    const isTabDownloaded =
+      view.tab === "completed" ? download.isComplete : download.isActiveWorkLoaded;
+    if (list.query.isError) return <ErrorState onRetry={list.query.refetch} />;
+    if (!isTabDownloaded) return <DownloadPlaceholder download={download} />;
+    if (!counts || counts[view.tab] > 0) return <SkeletonList />;
+    return (
+      <PanelEmptyState
+        view={view}
+        counts={counts}
+        isManager={isManager}
+        onSelectTab={selectTab}
+        onClearFilter={() => changeFilter(EMPTY_PANEL_FILTER)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <PanelTabs
+        counts={download.isActiveWorkLoaded ? counts : undefined}
+        selectedTab={view.tab}
+        onSelect={selectTab}
+      />
+      <SearchField
+        placeholder="Search number, asset or serial"
+        value={view.filter.searchText}
+        onChangeText={(searchText) => changeFilter({ searchText })}
+      />
+      <FilterChipRow>
+        <FilterChip
+          label="Newest first"
+          icon="swap-vertical"
+          isSelected={view.isNewestFirst}
+          onPress={toggleSort}
+        />
+        {isManager && <ManagerFilters filter={view.filter} onChange={changeFilter} />}
+      </FilterChipRow>
+      <DownloadProgress download={download} />
+    </>
+  );
+
+  return (
+    <SignedInScreen
+      title="Work orders"
+      isScrollable={false}
+      footer={
+        <ScanActionBar
+          onScan={() => navigation.navigate("Scan")}
+          createAction={isManager ? createAction : null}
+        />
+      }
+    >
+      <CardList
+        header={header}
+        emptyState={renderEmptyState()}
+        data={download.isActiveWorkLoaded ? list.query.data : undefined}
+        keyExtractor={(item) => item.workOrder.id}
+        renderItem={({ item }) => (
+          <WorkOrderCard item={item} actor={actor} nowMs={nowMs} onOpen={openWorkOrder} />
+        )}
+        onEndReached={list.loadMore}
+        onRefresh={download.syncNow}
+      />
+    </SignedInScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+import { useToast } from "@/components/ui";
+import { useLocalCommand } from "@/hooks/useLocalCommand";
+import { useWorkspace } from "@/hooks/useSession";
+import type { Asset } from "@/services/api/types";
+import { DuplicateAssetError, saveAsset } from "@/services/assets/assetCommands";
+import { assetFormSchema, type AssetFormValues } from "@/services/assets/assetFormSchema";
+import type { PreparedFile } from "@/services/media/mediaFiles";
+import { getErrorMessage } from "@/services/userError";
+
+/** A new photo, null for a removed one, or undefined while the stored one is kept. */
+export type PhotoChange = PreparedFile | null | undefined;
+
+export interface AssetFormState {
+  form: UseFormReturn<AssetFormValues>;
+  photo: PhotoChange;
+  setPhoto(photo: PhotoChange): void;
+  hasChanges: boolean;
+  /** Set while a field shows that another asset has its value. */
+  duplicate: DuplicateAssetError | null;
+  /** Resolves to the asset's ID, or to null after it has shown why nothing was saved. */
+  save(): Promise<string | null>;
+}
+
+function getFormValues(asset: Partial<Asset>): AssetFormValues {
+  return {
+    kind: asset.kind ?? "equipment",
+    brand: asset.brand ?? "",
+    model: asset.model ?? "",
+    serial: asset.serial ?? "",
+    qrValue: asset.qrValue ?? "",
+    name: asset.name ?? "",
+    location: asset.location ?? "",
+    customerName: asset.customerName ?? "",
+  };
+}
+
+/** `asset` is the stored asset to edit, or the known values of a new one. */
+export function useAssetForm(asset: Partial<Asset>): AssetFormState {
+  const workspace = useWorkspace();
+  const showToast = useToast();
+  const [photo, setPhoto] = useState<PhotoChange>();
+  const form = useForm<AssetFormValues>({
+    resolver: zodResolver(assetFormSchema),
+    defaultValues: getFormValues(asset),
+  });
+  const command = useLocalCommand((fields: AssetFormValues) =>
+    saveAsset(workspace, { assetId: asset.id, fields, photo }),
+  );
+  const { isDirty, errors } = form.formState;
+
+  async function save(): Promise<string | null> {
+    let assetId: string | null = null;
+    try {
+      await form.handleSubmit(async (fields) => {
+        assetId = await command.mutateAsync(fields);
+      })();
+    } catch (error) {
+      if (error instanceof DuplicateAssetError) {
+        const fieldError = { type: "duplicate", message: error.message };
+        form.setError(error.field, fieldError, { shouldFocus: true });
+      } else {
+        showToast({ message: getErrorMessage(error), tone: "danger" });
+      }
+    }
+    return assetId;
+  }
+
+  const duplicate = command.error instanceof DuplicateAssetError ? command.error : null;
+  return {
+    form,
+    photo,
+    setPhoto,
+    hasChanges: isDirty || photo !== undefined,
+    duplicate: duplicate && errors[duplicate.field]?.type === "duplicate" ? duplicate : null,
+    save,
+  };
+}
