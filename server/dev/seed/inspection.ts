@@ -19,8 +19,8 @@ const STEP_DURATION_MS = 8 * 60_000;
 
 // prettier-ignore
 const FAULT_MARKS: Mark[] = [
-  { tool: "circle", points: [[0.34, 0.28], [0.7, 0.72]] },
-  { tool: "arrow", points: [[0.12, 0.12], [0.36, 0.34]] },
+  { tool: "circle", points: [[0.32, 0.24], [0.72, 0.76]] },
+  { tool: "arrow", points: [[0.1, 0.1], [0.34, 0.32]] },
 ];
 
 export interface SeedEvidence {

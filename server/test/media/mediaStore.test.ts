@@ -1,4 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
+import { mkdir, readdir, utimes, writeFile } from "node:fs/promises";
+import path from "node:path";
 import { buffer } from "node:stream/consumers";
 
 import {
@@ -83,7 +85,21 @@ function defineContract(store: MediaStore) {
 }
 
 describe("directory media store", async () => {
-  defineContract(createDirectoryMediaStore(await createTemporaryDirectory()));
+  const directory = await createTemporaryDirectory();
+
+  defineContract(createDirectoryMediaStore(directory));
+
+  it("deletes old partial files after a restart and keeps recent ones", async () => {
+    const partialDirectory = path.join(directory, ".partial");
+    await mkdir(partialDirectory, { recursive: true });
+    await writeFile(path.join(partialDirectory, "recent"), "");
+    await writeFile(path.join(partialDirectory, "old"), "");
+    await utimes(path.join(partialDirectory, "old"), 0, 0);
+
+    await createDirectoryMediaStore(directory).write(createKey(), []);
+
+    expect(await readdir(partialDirectory)).toEqual(["recent"]);
+  });
 });
 
 const endpoint = process.env.TEST_S3_ENDPOINT;

@@ -90,7 +90,7 @@ describe("GET /r/{token}/details", () => {
 
     const { page, fileName } = await getPageWithPhoto({ ...size, marks: [mark] });
 
-    expect(page).toContain(`<path d="${getMarkPath(mark, size)}">`);
+    expect(page).toContain(`<path d="${getMarkPath(mark, size)}"`);
     expect(page).toContain(`<a href="media/${fileName}">Original without marks</a>`);
   });
 

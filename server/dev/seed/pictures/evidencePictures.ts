@@ -3,13 +3,19 @@ import type { StepValues } from "@domain/checklist";
 import type { SeedModel } from "../seedTypes";
 import { drawController, drawGauge, drawLockout } from "./instruments";
 import { drawTerminalBox } from "./parts";
-import { drawSubject } from "./subjects";
+import { drawSubject, type Subject } from "./subjects";
 import { applyTransform } from "./svg";
 
 const GAUGE_MAX_BAR = 12;
 
-/** Magnifies the subject around the point `x`, `y`. */
-function drawCloseUp({ subject, paint }: SeedModel, x: number, y: number): string {
+const DRIVE_END_POSITIONS: Partial<Record<Subject, [x: number, y: number]>> = {
+  compressor: [480, 240],
+  pump: [480, 360],
+  motor: [596, 320],
+};
+
+function drawDriveEnd({ subject, paint }: SeedModel): string {
+  const [x, y] = DRIVE_END_POSITIONS[subject] ?? [320, 360];
   return applyTransform(
     `translate(400 300) scale(2) translate(${-x} ${-y})`,
     drawSubject(subject, paint),
@@ -31,5 +37,5 @@ export function drawEvidence(
   if (slotId === "terminal-photo") return drawTerminalBox();
 
   const isDriveEnd = slotId === "coupling-photo" || photoIndex === 1;
-  return isDriveEnd ? drawCloseUp(model, 540, 300) : drawSubject(model.subject, model.paint);
+  return isDriveEnd ? drawDriveEnd(model) : drawSubject(model.subject, model.paint);
 }

@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, rename, rm, stat, writeFile } from "node:fs/promises";
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { MediaStore } from "./mediaStore";
 
 /** Inside the store, because `rename` is atomic only within one file system. */
 const PARTIAL_DIRECTORY_NAME = ".partial";
+/** Far longer than a request can last, since another instance may share the directory. */
+const ABANDONED_FILE_AGE_MS = 24 * 3_600_000;
 
 /** A new directory entry survives a power failure only after its directory is synced. */
 async function syncDirectory(directory: string): Promise<void> {
@@ -19,9 +21,22 @@ async function syncDirectory(directory: string): Promise<void> {
   }
 }
 
+/** Deletes the partial files of a process that was killed during a write. */
+async function deleteAbandonedFiles(partialDirectory: string): Promise<void> {
+  const fileNames = await readdir(partialDirectory);
+  // A file can disappear meanwhile, and a file that cannot be deleted must not fail the write.
+  await Promise.allSettled(
+    fileNames.map(async (fileName) => {
+      const filePath = path.join(partialDirectory, fileName);
+      if (Date.now() - (await stat(filePath)).mtimeMs > ABANDONED_FILE_AGE_MS) await rm(filePath);
+    }),
+  );
+}
+
 export function createDirectoryMediaStore(directory: string): MediaStore {
   const rootDirectory = path.resolve(directory);
   const partialDirectory = path.join(rootDirectory, PARTIAL_DIRECTORY_NAME);
+  let nextCleanupMs = 0;
 
   async function moveIntoStore(partialPath: string, key: string): Promise<void> {
     const filePath = path.join(rootDirectory, key);
@@ -35,6 +50,11 @@ export function createDirectoryMediaStore(directory: string): MediaStore {
   return {
     async write(key, content) {
       await mkdir(partialDirectory, { recursive: true });
+      if (Date.now() >= nextCleanupMs) {
+        nextCleanupMs = Date.now() + ABANDONED_FILE_AGE_MS;
+        await deleteAbandonedFiles(partialDirectory);
+      }
+
       const partialPath = path.join(partialDirectory, randomUUID());
       const partialFile = await open(partialPath, "wx");
       try {

@@ -1,7 +1,8 @@
 import { and, eq, inArray, isNull, or } from "drizzle-orm";
 
 import { parseMediaPath, type MediaIdentity } from "@domain/media";
-import { canManage, isAssignedTo } from "@domain/permissions";
+import { canManage } from "@domain/permissions";
+import { canViewWorkOrder } from "@domain/visibility";
 
 import type { OrganizationTransaction } from "../../database/organizationTransaction";
 import { assets } from "../../database/schema/assets";
@@ -33,7 +34,7 @@ async function isUsedByVisibleOrder(
     .select({ status, assigneeUid, groupId })
     .from(workOrders)
     .where(inArray(workOrders.id, orderIds));
-  return orders.some((order) => order.status === "completed" || isAssignedTo(actor, order));
+  return orders.some((order) => canViewWorkOrder(actor, order));
 }
 
 async function canReadMedia(transaction: OrganizationTransaction, path: string): Promise<boolean> {

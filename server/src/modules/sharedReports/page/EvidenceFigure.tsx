@@ -8,6 +8,8 @@ import { Timestamp } from "./Timestamp";
 
 /** For a photo of unknown size. The overlay stretches to the photo, so marks keep their position. */
 const DEFAULT_PHOTO_SIZE: Size = { width: 1600, height: 1200 };
+/** A white outline keeps a mark visible on a photo of the same color. */
+const OUTLINE_WIDTH_RATIO = 1.6;
 const COORDINATE_DECIMAL_COUNT = 4;
 const SHORT_HASH_LENGTH = 12;
 
@@ -19,16 +21,12 @@ interface EvidenceFigureProps {
 function MarkOverlay({ evidence }: { evidence: SharedEvidence }): JSX.Element {
   const { width, height, marks } = evidence;
   const size = width && height ? { width, height } : DEFAULT_PHOTO_SIZE;
+  const pathData = marks.map((mark) => getMarkPath(mark, size)).join("");
+  const strokeWidth = getMarkStrokeWidth(size);
   return (
-    <svg
-      viewBox={`0 0 ${size.width} ${size.height}`}
-      preserveAspectRatio="none"
-      stroke-width={getMarkStrokeWidth(size)}
-      aria-hidden="true"
-    >
-      {marks.map((mark) => (
-        <path d={getMarkPath(mark, size)} />
-      ))}
+    <svg viewBox={`0 0 ${size.width} ${size.height}`} preserveAspectRatio="none" aria-hidden="true">
+      <path d={pathData} class="outline" stroke-width={strokeWidth * OUTLINE_WIDTH_RATIO} />
+      <path d={pathData} stroke-width={strokeWidth} />
     </svg>
   );
 }
@@ -81,10 +79,10 @@ export function EvidenceFigure({ evidence, hint }: EvidenceFigureProps): JSX.Ele
       <figcaption>
         <strong>{hint}</strong>
         <p class="muted">
-          <Timestamp value={evidence.capturedAt} /> · {formatLocation(evidence)} ·{" "}
-          <span class="hash" title={evidence.sha256}>
-            SHA-256 {evidence.sha256.slice(0, SHORT_HASH_LENGTH)}
-          </span>
+          <Timestamp value={evidence.capturedAt} /> · {formatLocation(evidence)}
+        </p>
+        <p class="muted" title={evidence.sha256}>
+          SHA-256 {evidence.sha256.slice(0, SHORT_HASH_LENGTH)}
         </p>
         <a href={getMediaUrl(evidence.remotePath)}>{getOriginalLinkLabel(evidence)}</a>
       </figcaption>

@@ -88,7 +88,7 @@ export function SummaryCard({ report, pdfUrl }: SummaryCardProps): JSX.Element {
         <Fact label="Closed">
           <Timestamp value={report.closedAt} />
         </Fact>
-        <Fact label="Received by the server">
+        <Fact label="Received by server">
           <Timestamp value={report.receivedAt} />
         </Fact>
       </dl>

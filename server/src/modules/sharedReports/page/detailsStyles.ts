@@ -5,8 +5,9 @@ const MARK_COLOR = "#dc2626";
 
 export const DETAILS_STYLES = `
 dl, dd, figure { margin: 0; }
-h1 { font-size: 28px; letter-spacing: -0.01em; }
+h1 { font-size: 24px; letter-spacing: -0.01em; }
 h2 { font-size: 18px; }
+.card { padding: 20px 16px; }
 
 .summary { gap: 16px; }
 .report-header { display: flex; justify-content: space-between; align-items: flex-start; gap: 12px; }
@@ -26,7 +27,7 @@ h2 { font-size: 18px; }
 svg path { fill: none; stroke-linecap: round; stroke-linejoin: round; }
 
 .facts {
-  display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 12px 16px; padding: 16px;
+  display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 12px; padding: 12px;
   border: 1px solid var(--border); border-radius: 12px;
 }
 .facts dt { color: var(--textMuted); font-size: 13px; }
@@ -43,12 +44,10 @@ svg path { fill: none; stroke-linecap: round; stroke-linejoin: round; }
 .notes { margin-top: 4px; white-space: pre-wrap; }
 
 .answers { margin-top: -8px; }
-.answers > div {
-  display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 20px; padding: 10px 0;
-}
+.answers > div { display: flex; justify-content: space-between; gap: 20px; padding: 10px 0; }
 .answers > div + div { border-top: 1px solid var(--border); }
 .answers:last-child { margin-bottom: -10px; }
-.answers dd { display: grid; justify-items: end; align-content: start; text-align: right; }
+.answers dd { flex: none; display: grid; align-content: start; max-width: 60%; text-align: right; }
 .answers strong { white-space: pre-wrap; font-variant-numeric: tabular-nums; }
 .failed-value { color: var(--danger); }
 
@@ -57,12 +56,12 @@ svg path { fill: none; stroke-linecap: round; stroke-linejoin: round; }
 .photo img, video { display: block; width: 100%; height: auto; border-radius: 12px; }
 .photo img { background: var(--background); }
 .photo svg { position: absolute; inset: 0; width: 100%; height: 100%; stroke: ${MARK_COLOR}; }
+.photo .outline { stroke: white; }
 video { aspect-ratio: 4 / 3; background: black; }
 figcaption { margin-top: 8px; font-size: 13px; }
 figcaption strong { font-size: 14px; }
 figcaption a { display: inline-flex; align-items: center; min-height: 44px; margin: -6px 0 -8px; font-weight: 600; }
-.hash { white-space: nowrap; }
-.full-hash { font-family: ${MONOSPACE_FONTS}; word-break: break-all; }
+.full-hash { display: block; font-family: ${MONOSPACE_FONTS}; word-break: break-all; }
 
 #verify { gap: 16px; scroll-margin-top: 16px; }
 #verify .code { margin-top: 4px; }
@@ -77,10 +76,14 @@ input::file-selector-button {
 footer { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 4px 16px; padding: 0 4px; font-size: 13px; }
 
 @media (min-width: 680px) {
+  h1 { font-size: 28px; }
   .card { padding: 28px; }
-  .facts { grid-template-columns: repeat(4, minmax(0, 1fr)); }
+  .facts { grid-template-columns: repeat(4, minmax(0, 1fr)); padding: 16px; }
   .actions, .figures { grid-template-columns: repeat(2, minmax(0, 1fr)); }
-  .answers dd { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; text-align: left; }
+  .answers dd {
+    display: flex; justify-content: space-between; align-items: baseline; gap: 16px;
+    width: calc(50% - 10px); text-align: left;
+  }
   form { grid-template-columns: minmax(0, 1fr) auto; }
   form label { grid-column: 1 / -1; }
 }
