@@ -1,6 +1,7 @@
 import { webcrypto } from "node:crypto";
 
 import { errors, jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
 
 import type { Clock } from "../clock";
 import { deriveKey } from "../keys";
@@ -8,6 +9,7 @@ import { deriveKey } from "../keys";
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
 const ALGORITHM = "HS256";
+const CACHED_TOKEN_COUNT = 10_000;
 
 export interface AccessTokenClaims {
   uid: string;
@@ -30,6 +32,8 @@ export function createAccessTokens(secretKey: string, clock: Clock): AccessToken
     false,
     ["sign", "verify"],
   );
+  // A device sends the same token with every request, and each signature check is a thread pool job.
+  const claimsByToken = new LRUCache<string, AccessTokenClaims>({ max: CACHED_TOKEN_COUNT });
 
   return {
     async sign({ uid, sessionId }) {
@@ -43,6 +47,9 @@ export function createAccessTokens(secretKey: string, clock: Clock): AccessToken
     },
 
     async verify(token) {
+      const cachedClaims = claimsByToken.get(token);
+      if (cachedClaims) return cachedClaims.expiresAt > clock() ? cachedClaims : null;
+
       try {
         const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
           token,
@@ -50,7 +57,9 @@ export function createAccessTokens(secretKey: string, clock: Clock): AccessToken
           { algorithms: [ALGORITHM], currentDate: clock(), requiredClaims: ["sub", "sid", "exp"] },
         );
         const expiresAt = new Date(payload.exp * 1000);
-        return { uid: payload.sub, sessionId: payload.sid, expiresAt };
+        const claims = { uid: payload.sub, sessionId: payload.sid, expiresAt };
+        claimsByToken.set(token, claims);
+        return claims;
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;
         throw error;

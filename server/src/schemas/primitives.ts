@@ -9,8 +9,10 @@ const UNSTORABLE_TEXT_MESSAGE = "must not contain a NUL character or an unpaired
 /** Lowercase only, so that an ID has one spelling in digests, media paths and comparisons. */
 export const idSchema = z.uuid().lowercase();
 
+export const CHECKLIST_ITEM_ID_PATTERN = /^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$/;
+
 /** The ID of a step, field or evidence slot inside a checklist template. */
-export const checklistItemIdSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$/);
+export const checklistItemIdSchema = z.string().regex(CHECKLIST_ITEM_ID_PATTERN);
 
 const MAX_TIMESTAMP_MS = Date.UTC(3000, 0, 1);
 

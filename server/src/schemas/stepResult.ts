@@ -1,16 +1,46 @@
 import { z } from "@hono/zod-openapi";
 
+import type { StepValues } from "@domain/checklist";
+import { LIMITS } from "@domain/limits";
+import { isStorableText } from "@domain/text";
+
 import {
+  CHECKLIST_ITEM_ID_PATTERN,
   checklistItemIdSchema,
   idSchema,
   revisionSchema,
-  textSchema,
   timestampSchema,
 } from "./primitives";
 
+function isFieldValue(value: unknown): boolean {
+  if (typeof value === "string") return value.length <= LIMITS.textLength && isStorableText(value);
+  return typeof value === "boolean" || Number.isFinite(value);
+}
+
+function isStepValues(values: unknown): boolean {
+  if (typeof values !== "object" || values === null || Array.isArray(values)) return false;
+  return Object.entries(values).every(
+    ([fieldId, value]) => CHECKLIST_ITEM_ID_PATTERN.test(fieldId) && isFieldValue(value),
+  );
+}
+
+// A batch holds tens of thousands of values, and `z.record` would copy each of them.
 export const stepValuesSchema = z
-  .record(checklistItemIdSchema, z.union([z.number(), z.boolean(), textSchema]))
-  .openapi("StepValues", { description: "Keyed by field ID." });
+  .custom<StepValues>(
+    isStepValues,
+    `must map field IDs to numbers, booleans or texts of at most ${LIMITS.textLength} characters`,
+  )
+  .openapi("StepValues", {
+    description: "Keyed by field ID.",
+    type: "object",
+    additionalProperties: {
+      anyOf: [
+        { type: "number" },
+        { type: "boolean" },
+        { type: "string", maxLength: LIMITS.textLength },
+      ],
+    },
+  });
 
 export const stepResultSchema = z
   .object({

@@ -3,7 +3,7 @@ import { bigint, index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core"
 
 import { ASSET_KINDS } from "@domain/asset";
 
-import { createOrganizationPolicy, isoTimestamp } from "./columns";
+import { createOrganizationPolicy, createRangeIndex, isoTimestamp } from "./columns";
 import { organizations } from "./organizations";
 
 export const assets = pgTable(
@@ -33,7 +33,7 @@ export const assets = pgTable(
     // A migration makes these two deferrable, so that one statement can exchange two values.
     unique("assets_serial_unique").on(table.orgId, table.normalizedSerial),
     unique("assets_qr_value_unique").on(table.orgId, table.qrValue),
-    index().on(table.orgId, table.revision),
+    createRangeIndex(table.orgId, table.revision),
     index()
       .on(table.photoPath)
       .where(sql`${table.photoPath} is not null`),

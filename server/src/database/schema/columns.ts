@@ -1,5 +1,13 @@
 import { sql } from "drizzle-orm";
-import { customType, pgPolicy, type AnyPgColumn, type PgPolicy } from "drizzle-orm/pg-core";
+import {
+  customType,
+  index,
+  pgPolicy,
+  type AnyPgColumn,
+  type ExtraConfigColumn,
+  type IndexBuilder,
+  type PgPolicy,
+} from "drizzle-orm/pg-core";
 
 /** A `timestamptz` that the code reads and writes as an ISO 8601 string in UTC. */
 export const isoTimestamp = customType<{ data: string; driverData: string }>({
@@ -18,4 +26,19 @@ export function createOrganizationPolicy(orgIdColumn: AnyPgColumn): PgPolicy {
     to: RESTRICTED_ROLE,
     using: sql`${orgIdColumn} = (select authorized_org_id())`,
   });
+}
+
+/**
+ * An index for reading one organization's rows by a range of `column`. The predicate is always
+ * true, and makes the index eligible only for queries that constrain `column`. Otherwise a planner
+ * without fresh statistics picks it for the policy's `org_id` alone, and a lookup by ID reads the
+ * whole organization.
+ */
+export function createRangeIndex(
+  orgIdColumn: ExtraConfigColumn,
+  column: ExtraConfigColumn,
+): IndexBuilder {
+  return index()
+    .on(orgIdColumn, column)
+    .where(sql`${column} is not null`);
 }

@@ -16,7 +16,7 @@ import {
 import { MEDIA_TYPES, type StepValues } from "@domain/checklist";
 import type { Mark } from "@domain/drawing";
 
-import { createOrganizationPolicy, isoTimestamp } from "./columns";
+import { createOrganizationPolicy, createRangeIndex, isoTimestamp } from "./columns";
 import { media } from "./media";
 import { workOrders } from "./workOrders";
 
@@ -35,7 +35,7 @@ export const stepResults = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.woId, table.stepId] }),
-    index().on(table.orgId, table.revision),
+    createRangeIndex(table.orgId, table.revision),
     foreignKey({
       name: "step_results_work_order_fk",
       columns: [table.orgId, table.woId],
@@ -76,7 +76,7 @@ export const evidence = pgTable(
     index()
       .on(table.posterPath)
       .where(sql`${table.posterPath} is not null`),
-    index().on(table.orgId, table.revision),
+    createRangeIndex(table.orgId, table.revision),
     foreignKey({
       name: "evidence_work_order_fk",
       columns: [table.orgId, table.woId],

@@ -19,7 +19,7 @@ import { PRIORITIES, WORK_ORDER_STATUSES, type RecurrenceUnit } from "@domain/wo
 import type { Signature } from "../../schemas/drawing";
 import { assets } from "./assets";
 import { rootCauses, templateVersions } from "./catalog";
-import { createOrganizationPolicy, isoTimestamp } from "./columns";
+import { createOrganizationPolicy, createRangeIndex, isoTimestamp } from "./columns";
 import { groups, members } from "./organizations";
 
 export const workOrders = pgTable(
@@ -79,16 +79,19 @@ export const workOrders = pgTable(
   },
   (table) => [
     unique("work_orders_org_id_id_unique").on(table.orgId, table.id),
-    unique("work_orders_number_unique").on(table.orgId, table.number),
+    // Partial for the same reason as `createRangeIndex`.
+    uniqueIndex()
+      .on(table.orgId, table.number)
+      .where(sql`${table.number} is not null`),
     uniqueIndex()
       .on(table.shareToken)
       .where(sql`${table.shareToken} is not null`),
-    index().on(table.orgId, table.revision),
+    createRangeIndex(table.orgId, table.revision),
     index()
       .on(table.reportPath)
       .where(sql`${table.reportPath} is not null`),
-    index().on(table.orgId, table.assignmentRevision),
-    index().on(table.orgId, table.templateId, table.templateVersion),
+    createRangeIndex(table.orgId, table.assignmentRevision),
+    index().on(table.templateId, table.templateVersion),
     index("work_orders_active_index")
       .on(table.orgId, table.id)
       .where(sql`${table.status} <> 'completed'`),

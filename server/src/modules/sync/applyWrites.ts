@@ -55,6 +55,6 @@ export async function applyWrites(
   );
   for (const workOrder of batch.workOrdersById.values()) refreshDerivedFields(batch, workOrder);
 
-  await Promise.all([saveWriteBatch(batch), idempotencyLog.save()]);
+  await saveWriteBatch(batch, idempotencyLog.newRecords);
   return results;
 }

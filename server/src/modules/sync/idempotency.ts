@@ -1,20 +1,17 @@
 import { SYNC_ERROR_CODES } from "@domain/errorCodes";
 
-import { defineBulkWrite } from "../../database/bulkWrite";
 import type { OrganizationWriteTransaction } from "../../database/organizationTransaction";
-import { idempotencyRecords } from "../../database/schema/audit";
+import type { idempotencyRecords } from "../../database/schema/audit";
 import type { BatchResult, BatchWrite } from "../../schemas/batch";
 import { findIdempotencyRecords } from "./lookups";
 
-type IdempotencyRecord = typeof idempotencyRecords.$inferSelect;
+export type IdempotencyRecord = typeof idempotencyRecords.$inferSelect;
 
 export interface IdempotencyLog {
   /** Returns the first result under the write's key, or calls `apply` and remembers its result. */
   applyOnce(write: BatchWrite, apply: () => BatchResult): BatchResult;
-  save(): Promise<void>;
+  newRecords: readonly IdempotencyRecord[];
 }
-
-const insertIdempotencyRecords = defineBulkWrite(idempotencyRecords);
 
 const KEY_REUSED_RESULT: BatchResult = {
   status: 422,
@@ -36,7 +33,7 @@ function isFinalResult({ status, error }: BatchResult): boolean {
 
 /** The transaction holds the organization's lock, so a concurrent replay waits and then hits. */
 export async function loadIdempotencyLog(
-  { db, client, orgId, actor, now }: OrganizationWriteTransaction,
+  { db, orgId, actor, now }: OrganizationWriteTransaction,
   writes: readonly BatchWrite[],
 ): Promise<IdempotencyLog> {
   const keys = writes.map((write) => write.idempotencyKey);
@@ -64,6 +61,6 @@ export async function loadIdempotencyLog(
       return result;
     },
 
-    save: () => insertIdempotencyRecords(client, newRecords),
+    newRecords,
   };
 }

@@ -1,8 +1,9 @@
-import { defineBulkWrite } from "../../database/bulkWrite";
+import { defineBulkWrite, executeBulkWrites } from "../../database/bulkWrite";
 import { assets } from "../../database/schema/assets";
-import { auditEvents } from "../../database/schema/audit";
+import { auditEvents, idempotencyRecords } from "../../database/schema/audit";
 import { evidence, stepResults } from "../../database/schema/results";
 import { workOrders } from "../../database/schema/workOrders";
+import type { IdempotencyRecord } from "./idempotency";
 import type { WriteBatch } from "./writeBatch";
 
 const upsertAssets = defineBulkWrite(assets, [assets.id]);
@@ -10,15 +11,18 @@ const upsertWorkOrders = defineBulkWrite(workOrders, [workOrders.id]);
 const upsertStepResults = defineBulkWrite(stepResults, [stepResults.woId, stepResults.stepId]);
 const upsertEvidence = defineBulkWrite(evidence, [evidence.id]);
 const insertAuditEvents = defineBulkWrite(auditEvents);
+const insertIdempotencyRecords = defineBulkWrite(idempotencyRecords);
 
-export async function saveWriteBatch(batch: WriteBatch): Promise<void> {
-  const { client } = batch.transaction;
-  // One connection runs its statements in the order they are sent, which the foreign keys need.
-  await Promise.all([
-    upsertAssets(client, [...batch.changedAssets.values()]),
-    upsertWorkOrders(client, [...batch.changedWorkOrders.values()]),
-    upsertStepResults(client, [...batch.changedStepResults.values()]),
-    upsertEvidence(client, [...batch.changedEvidence.values()]),
-    insertAuditEvents(client, batch.auditEvents),
+export function saveWriteBatch(
+  batch: WriteBatch,
+  newIdempotencyRecords: readonly IdempotencyRecord[],
+): Promise<void> {
+  return executeBulkWrites(batch.transaction.client, [
+    upsertAssets([...batch.changedAssets.values()]),
+    upsertWorkOrders([...batch.changedWorkOrders.values()]),
+    upsertStepResults([...batch.changedStepResults.values()]),
+    upsertEvidence([...batch.changedEvidence.values()]),
+    insertAuditEvents(batch.auditEvents),
+    insertIdempotencyRecords(newIdempotencyRecords),
   ]);
 }
