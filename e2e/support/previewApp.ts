@@ -15,6 +15,11 @@ export class PreviewApp {
 
   private constructor(readonly page: Page) {
     page.on("pageerror", (error) => this.pageErrors.push(error));
+    // React reports an exception that an error boundary caught only on the console.
+    page.on("console", (message) => {
+      const isRequestFailure = message.text().startsWith("Failed to load resource");
+      if (message.type() === "error" && !isRequestFailure) console.error(message.text());
+    });
   }
 
   static async open(page: Page, apiUrl: string) {
