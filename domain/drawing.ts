@@ -24,6 +24,9 @@ export const SIGNATURE_ASPECT_RATIO = 2.5;
 export const SIGNER_ROLES = ["technician", "customer"] as const;
 export type SignerRole = (typeof SIGNER_ROLES)[number];
 
+/** The width of a mark's outline, as a multiple of its stroke width. */
+export const MARK_OUTLINE_SCALE = 1.6;
+
 const ARROW_HEAD_ANGLE = Math.PI / 7;
 
 interface Position {
@@ -45,7 +48,7 @@ export function getMarkStrokeWidth(size: Size): number {
 }
 
 /** Returns SVG path data for a freehand stroke. With round caps, a single point draws a dot. */
-export function getStrokePath(points: readonly Point[], size: Size): string {
+function getStrokePath(points: readonly Point[], size: Size): string {
   const positions = points.map((point) => formatPosition(scalePoint(point, size)));
   return positions.length === 0 ? "" : `M${positions[0]}L${positions.join("L")}`;
 }
@@ -82,4 +85,16 @@ export function getMarkPath(mark: Mark, size: Size): string {
   return mark.tool === "arrow"
     ? getArrowPath(start, end, getMarkStrokeWidth(size) * 5)
     : getEllipsePath(start, end);
+}
+
+/** The coordinate system of `getSignaturePath`. */
+export const SIGNATURE_SIZE: Size = { width: 100 * SIGNATURE_ASPECT_RATIO, height: 100 };
+
+export function getSignaturePath(strokes: readonly Point[][]): string {
+  return strokes.map((stroke) => getStrokePath(stroke, SIGNATURE_SIZE)).join("");
+}
+
+/** Returns the size of a photo, or 4:3 when it was not recorded. */
+export function getPhotoSize({ width, height }: Record<keyof Size, number | null>): Size {
+  return width === null || height === null ? { width: 1200, height: 900 } : { width, height };
 }

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { SignerRole } from "@/domain/drawing";
+
 export type TabParamList = {
   Panel: undefined;
   Assets: undefined;
@@ -31,6 +33,11 @@ export type RootStackParamList = {
   // Inspection
   WorkOrder: { workOrderId: string };
   Step: { workOrderId: string; stepId: string };
+  Evidence: { workOrderId: string; evidenceId: string };
+  PhotoDrawing: { workOrderId: string; evidenceId: string };
+  Diagnosis: { workOrderId: string };
+  Report: { workOrderId: string };
+  Signature: { workOrderId: string; role: SignerRole };
 
   // Assets and dispatch
   AssetDetail: { assetId: string };

@@ -7,7 +7,14 @@ import { DeleteAccountScreen } from "@/app/settings/DeleteAccountScreen";
 import { EditNameScreen } from "@/app/settings/EditNameScreen";
 import { TwoFactorScreen } from "@/app/settings/TwoFactorScreen";
 import { SyncQueueScreen } from "@/app/tabs/SyncQueueScreen";
+import { DiagnosisScreen } from "@/app/work-orders/DiagnosisScreen";
+import { EvidenceScreen } from "@/app/work-orders/EvidenceScreen";
 import { NewWorkOrderScreen } from "@/app/work-orders/NewWorkOrderScreen";
+import { PhotoDrawingScreen } from "@/app/work-orders/PhotoDrawingScreen";
+import { ReportScreen } from "@/app/work-orders/ReportScreen";
+import { SignatureScreen } from "@/app/work-orders/SignatureScreen";
+import { StepScreen } from "@/app/work-orders/StepScreen";
+import { WorkOrderScreen } from "@/app/work-orders/WorkOrderScreen";
 import { ManagerOnly } from "@/components/dispatch/ManagerOnly";
 
 import { Stack } from "./stack";
@@ -22,6 +29,16 @@ export const workspaceScreens = (
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="TwoFactor" component={TwoFactorScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="WorkOrder" component={WorkOrderScreen} />
+    <Stack.Screen name="Step" component={StepScreen} />
+    <Stack.Screen name="Evidence" component={EvidenceScreen} />
+    <Stack.Screen name="Diagnosis" component={DiagnosisScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
+    {/* The back swipe would take over a stroke that is drawn from left to right. */}
+    <Stack.Group screenOptions={{ gestureEnabled: false }}>
+      <Stack.Screen name="PhotoDrawing" component={PhotoDrawingScreen} />
+      <Stack.Screen name="Signature" component={SignatureScreen} />
+    </Stack.Group>
     <Stack.Screen name="Scan" component={ScanScreen} />
     <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
     <Stack.Group screenLayout={({ children }) => <ManagerOnly>{children}</ManagerOnly>}>

@@ -29,7 +29,7 @@ export interface PrintedReport {
   pdfUri: string;
 }
 
-function assertClosable({ workOrder, stepStatuses }: Inspection): void {
+export function assertClosable({ workOrder, stepStatuses }: Inspection): void {
   if (workOrder.status === "completed") throw new UserError(ORDER_CLOSED_MESSAGE);
   const blocker = getCloseBlocker(stepStatuses, workOrder.rootCauseId);
   if (blocker === "steps_incomplete") throw new UserError("Complete every step before closing.");

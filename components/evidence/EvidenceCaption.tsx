@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Row, SyncBadge, Text } from "@/components/ui";
+import { SPACING } from "@/constants/theme";
+import type { Evidence } from "@/services/api/types";
+import type { SyncState } from "@/services/database/queueItems";
+import { formatDateTime } from "@/utils/formatDate";
+import { formatCoordinates } from "@/utils/formatInspection";
+import { capitalizeFirstLetter, joinDetails } from "@/utils/formatText";
+
+interface EvidenceCaptionProps {
+  evidence: Evidence;
+  hint: string;
+  syncState: SyncState;
+  nowMs: number;
+}
+
+export function EvidenceCaption({
+  evidence,
+  hint,
+  syncState,
+  nowMs,
+}: EvidenceCaptionProps): ReactElement {
+  const time = capitalizeFirstLetter(formatDateTime(evidence.capturedAt, nowMs));
+  return (
+    <View style={styles.caption}>
+      <Row>
+        <Text variant="label" weight="semibold" numberOfLines={2} style={styles.hint}>
+          {hint}
+        </Text>
+        <SyncBadge state={syncState} />
+      </Row>
+      <Text variant="footnote" color="textMuted">
+        {joinDetails(time, formatCoordinates(evidence))}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { gap: 2, paddingVertical: SPACING.xs },
+  hint: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MarkLayer } from "@/components/drawing/MarkLayer";
+import { Icon, IconHolder, Row, Text, Touchable, useColors } from "@/components/ui";
+import { SYNC_STATE_APPEARANCE } from "@/constants/labels";
+import { RADII, SPACING } from "@/constants/theme";
+import { getPhotoSize } from "@/domain/drawing";
+import { useMediaUri } from "@/hooks/useMediaUri";
+import type { Evidence } from "@/services/api/types";
+import type { SyncState } from "@/services/database/queueItems";
+import { getImagePath } from "@/services/report/reportImages";
+import { formatClipDuration } from "@/utils/formatDate";
+import { MEDIA_TYPE_LABELS } from "@/utils/formatInspection";
+
+export const THUMBNAIL_HEIGHT = 68;
+
+interface EvidenceThumbnailProps {
+  evidence: Evidence;
+  /** Counts from 1 within the slot. */
+  position: number;
+  syncState: SyncState;
+  onPress: () => void;
+}
+
+export function EvidenceThumbnail({
+  evidence,
+  position,
+  syncState,
+  onPress,
+}: EvidenceThumbnailProps): ReactElement {
+  const colors = useColors();
+  const { data: uri } = useMediaUri(getImagePath(evidence), "thumbnail");
+  const { label, icon, tone } = SYNC_STATE_APPEARANCE[syncState];
+  const { mediaType, marks, durationMs } = evidence;
+
+  return (
+    <Touchable
+      aria-label={`${MEDIA_TYPE_LABELS[mediaType]} ${position}, ${label}`}
+      onPress={onPress}
+      style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
+    >
+      {uri ? (
+        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name={mediaType === "video" ? "film-outline" : "image-outline"} color="textMuted" />
+      )}
+      {uri && marks.length > 0 && (
+        <MarkLayer marks={marks} photoSize={getPhotoSize(evidence)} fit="cover" />
+      )}
+      {mediaType === "video" && (
+        <Row gap={2} style={[styles.duration, { backgroundColor: colors.mediaScrim }]}>
+          <Icon name="play" size={10} color="onSolid" />
+          <Text variant="caption" weight="semibold" color="onSolid" allowFontScaling={false}>
+            {durationMs === null ? "Play" : formatClipDuration(durationMs)}
+          </Text>
+        </Row>
+      )}
+      <View style={styles.syncState}>
+        <IconHolder icon={icon} tone={tone} size={24} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: 78,
+    height: THUMBNAIL_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.control,
+    overflow: "hidden",
+  },
+  duration: {
+    position: "absolute",
+    left: SPACING.xs,
+    bottom: SPACING.xs,
+    paddingHorizontal: 6,
+    borderRadius: RADII.full,
+  },
+  syncState: { position: "absolute", top: 3, right: 3 },
+});
