@@ -42,3 +42,13 @@ test.describe("the print process", () => {
     expect(response.status).toBe(403);
   });
 });
+
+for (const providerName of ["Apple", "Google"]) {
+  test(`the fake ${providerName} sign-in is accepted by the dev server`, async ({ app, page }) => {
+    await page.getByRole("button", { name: `Sign in with ${providerName}` }).click();
+
+    await app.chooseIdentity("visitor@example.com");
+
+    await expect(page.getByText("Ask your organization for an invitation")).toBeVisible();
+  });
+}

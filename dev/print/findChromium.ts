@@ -8,15 +8,15 @@ const MACOS_PATHS = [
 ];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
+  const configuredPath = process.env.CHROMIUM_PATH;
   const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
-  if (CHROMIUM_PATH && !existsSync(CHROMIUM_PATH)) {
-    throw new Error(`CHROMIUM_PATH must name an executable, received ${CHROMIUM_PATH}`);
+  if (configuredPath && !existsSync(configuredPath)) {
+    throw new Error(`CHROMIUM_PATH must name an executable, received ${configuredPath}`);
   }
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
-  const executablePath = CHROMIUM_PATH || [...candidates, ...MACOS_PATHS].find(existsSync);
+  const executablePath = configuredPath || [...candidates, ...MACOS_PATHS].find(existsSync);
   if (!executablePath) {
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
   }

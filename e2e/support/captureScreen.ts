@@ -34,7 +34,7 @@ export async function captureScreen(
   for (const variant of getVariants()) {
     await applyVariant(page, variant);
     await prepare?.();
-    await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
     const directory = path.join(ROOT_DIRECTORY, "screenshots", scenarioName, variant.name);
     const filePath = path.join(directory, `${screenName}.png`);
     await page.screenshot({ path: filePath });

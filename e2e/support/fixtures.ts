@@ -29,6 +29,7 @@ interface Fixtures {
 export { expect };
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
   api: async ({}, provide, testInfo) => {
     const { templateDatabaseName, mediaDirectory } = getRunEnvironment();
     const databaseName = await createDatabase(templateDatabaseName);

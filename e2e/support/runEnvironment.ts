@@ -16,7 +16,7 @@ export function setRunEnvironment(environment: RunEnvironment) {
 }
 
 export function getRunEnvironment(): RunEnvironment {
-  const { E2E_RUN_ENVIRONMENT } = process.env;
-  if (!E2E_RUN_ENVIRONMENT) throw new Error("E2E_RUN_ENVIRONMENT is not set by the global setup");
-  return JSON.parse(E2E_RUN_ENVIRONMENT);
+  const json = process.env.E2E_RUN_ENVIRONMENT;
+  if (!json) throw new Error("E2E_RUN_ENVIRONMENT is not set by the global setup");
+  return JSON.parse(json);
 }

@@ -12,6 +12,7 @@ export type Variant = Omit<ReturnType<typeof getVariants>[number], "name">;
 
 /** Reads a comma-separated subset of `names` from the environment. All are selected by default. */
 function selectNames<Name extends string>(variableName: string, names: readonly Name[]) {
+  // eslint-disable-next-line expo/no-dynamic-env-var -- this runs in Node, not in a bundle
   const value = process.env[variableName];
   if (!value) return names;
   const selectedNames = value.split(",") as Name[];
