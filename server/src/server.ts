@@ -54,7 +54,8 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
 export function stopOnSignal(server: RunningServer): void {
   let stopping: Promise<void> | undefined;
   for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, () => {
+    // A signal can arrive twice, from the supervisor and through npm, and must not end the process.
+    process.on(signal, () => {
       stopping ??= server.stop();
     });
   }

@@ -1,7 +1,8 @@
 import { eq } from "drizzle-orm";
 
 import { SYNC_ERROR_CODES } from "@domain/errorCodes";
-import { canManage, isAssignedTo } from "@domain/permissions";
+import { canManage } from "@domain/permissions";
+import { canViewWorkOrder } from "@domain/visibility";
 
 import type {
   OrganizationActor,
@@ -17,16 +18,13 @@ import {
 } from "../sync/writeBatch";
 import type { WorkOrderRow } from "./workOrderRecord";
 
-/** Throws 403 unless the caller is a manager or has the order, or the order is completed. */
 export async function requireVisibleWorkOrder(
   { db, actor }: OrganizationTransaction,
   id: string,
 ): Promise<WorkOrderRow> {
   const [row] = await db.select().from(workOrders).where(eq(workOrders.id, id));
-  if (row && (canManage(actor.role) || row.status === "completed" || isAssignedTo(actor, row))) {
-    return row;
-  }
-  throw createForbiddenError();
+  if (!row || !canViewWorkOrder(actor, row)) throw createForbiddenError();
+  return row;
 }
 
 /** Past assignments count, so that work done offline survives a reassignment or a group change. */
