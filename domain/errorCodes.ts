@@ -14,6 +14,8 @@ export const SYNC_ERROR_CODES = {
   duplicateQrValue: "duplicate_qr_value",
   /** 422: the write refers to a media path that the server does not hold. */
   mediaMissing: "media_missing",
+  /** 400: the connection ended during an upload. */
+  incompleteUpload: "incomplete_upload",
   /** 422: the uploaded bytes do not have the declared SHA-256. */
   checksumMismatch: "checksum_mismatch",
 } as const;

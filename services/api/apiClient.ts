@@ -1,7 +1,7 @@
 import { create as createAxios, isAxiosError } from "axios";
 import type {
   PathsWithMethod,
-  RequestBodyJSON,
+  OperationRequestBodyContent,
   SuccessResponseJSON,
 } from "openapi-typescript-helpers";
 
@@ -25,7 +25,7 @@ type ResponseBody<Path extends keyof paths, M extends Method> = SuccessResponseJ
 interface RequestOptions<Op> {
   params?: Op extends { parameters: { path: infer PathParameters } } ? PathParameters : never;
   query?: Op extends { parameters: { query?: infer QueryParameters } } ? QueryParameters : never;
-  body?: RequestBodyJSON<Op>;
+  body?: OperationRequestBodyContent<Op>;
   timeoutMs?: number;
 }
 

@@ -1,3 +1,4 @@
+import { SYNC_ERROR_CODES } from "@/domain/errorCodes";
 import { UserError } from "@/services/userError";
 
 import type { ApiErrorBody } from "./types";
@@ -32,7 +33,8 @@ export class ApiError extends UserError {
   }
 
   get isTransient(): boolean {
-    return this.status === null || [401, 408, 429].includes(this.status);
+    if (this.status === null || [401, 408, 429].includes(this.status)) return true;
+    return this.code === SYNC_ERROR_CODES.incompleteUpload;
   }
 }
 

@@ -5,6 +5,8 @@ import type { HttpBindings } from "@hono/node-server";
 import busboy, { type Busboy } from "busboy";
 import type { Context } from "hono";
 
+import { SYNC_ERROR_CODES } from "@domain/errorCodes";
+
 import { ApiError, createInvalidRequestError } from "../../errors";
 
 const FILE_FIELD_NAME = "file";
@@ -42,7 +44,11 @@ function createTooLargeError(maxBytes: number): ApiError {
 }
 
 function createIncompleteUploadError(): ApiError {
-  return new ApiError(400, "incomplete_upload", "The upload was cut short. Send the file again.");
+  return new ApiError(
+    400,
+    SYNC_ERROR_CODES.incompleteUpload,
+    "The upload was cut short. Send the file again.",
+  );
 }
 
 function createMissingFileError(): ApiError {
