@@ -1,4 +1,5 @@
 import type { Actor } from "@/domain/permissions";
+import { canViewWorkOrder } from "@/domain/visibility";
 import type { ChangesPage } from "@/services/api/types";
 
 import type { FakeOrganization } from "./fakeOrganization";
@@ -14,7 +15,7 @@ export function listChanges(
   const members = organization.members.listChangedSince(revision);
   const hasAccessChanged = members.some(({ uid }) => uid === actor.uid);
   const changedOrders = organization.workOrders.listChangedSince(hasAccessChanged ? 0 : revision);
-  const workOrders = changedOrders.filter((workOrder) => organization.isVisible(actor, workOrder));
+  const workOrders = changedOrders.filter((workOrder) => canViewWorkOrder(actor, workOrder));
   const results = workOrders
     .filter((workOrder) => since !== null || workOrder.status !== "completed")
     .map((workOrder) => organization.getResults(workOrder.id));

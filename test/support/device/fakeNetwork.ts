@@ -101,6 +101,8 @@ export class FakeNetwork {
         () => reject(new AxiosError(message, AxiosError.ECONNABORTED, config, {})),
         config.timeout,
       );
+      // A request that a killed app left unanswered must not keep the test process alive.
+      timer.unref();
     });
     const response = await Promise.race([this.sendAxiosRequest(config), timeout]).finally(() =>
       clearTimeout(timer),
