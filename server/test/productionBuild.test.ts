@@ -52,7 +52,8 @@ async function startInstance(env: NodeJS.ProcessEnv) {
   onTestFinished(async () => void (await stop()));
 
   await vi.waitFor(() => expect(log).toContain("Listening"), WAIT_OPTIONS);
-  return { url: `http://127.0.0.1:${/"port":(\d+)/.exec(log)?.[1]}`, stop };
+  const { port, pid } = JSON.parse(/^.*"Listening".*$/m.exec(log)![0]);
+  return { url: `http://127.0.0.1:${port}`, pid, stop };
 }
 
 function runAdmin(packageDirectory: string, env: NodeJS.ProcessEnv, commandArguments: string[]) {
@@ -101,22 +102,27 @@ it("reads its configuration from .env", async () => {
   expect((await fetch(`${url}/health`)).status).toBe(200);
 });
 
-it("finishes a running request on SIGTERM and exits with 0", async () => {
-  const { url, stop } = await startInstance(await createEnvironment());
-  const login = request(`${url}/auth/login`, {
-    method: "POST",
-    headers: { "content-type": "application/json", expect: "100-continue" },
-  });
-  await once(login, "continue");
+// A service manager signals both npm and the server, and npm forwards its own signal.
+it.each([1, 2])(
+  "finishes a running request and exits with 0 after %i SIGTERM",
+  async (signalCount) => {
+    const { url, pid, stop } = await startInstance(await createEnvironment());
+    const login = request(`${url}/auth/login`, {
+      method: "POST",
+      headers: { "content-type": "application/json", expect: "100-continue" },
+    });
+    await once(login, "continue");
 
-  const stopped = stop();
-  await vi.waitFor(() => expect(fetch(`${url}/health`)).rejects.toThrow(), WAIT_OPTIONS);
-  login.end(JSON.stringify({ email: "nobody@example.com", password: "not the password" }));
+    const stopped = stop();
+    await vi.waitFor(() => expect(fetch(`${url}/health`)).rejects.toThrow(), WAIT_OPTIONS);
+    if (signalCount === 2) process.kill(pid, "SIGTERM");
+    login.end(JSON.stringify({ email: "nobody@example.com", password: "not the password" }));
 
-  const [response] = await once(login, "response");
-  expect(response.resume().statusCode).toBe(401);
-  expect((await stopped).exitCode).toBe(0);
-});
+    const [response] = await once(login, "response");
+    expect(response.resume().statusCode).toBe(401);
+    expect((await stopped).exitCode).toBe(0);
+  },
+);
 
 it("writes a JSON log that holds no secret", async () => {
   const env = await createEnvironment();
