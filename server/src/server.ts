@@ -7,6 +7,7 @@ import { getRequestListener } from "@hono/node-server";
 import { createApp } from "./app";
 import { migrateDatabase } from "./database/migrate";
 import { closeDependencies, type Dependencies } from "./dependencies";
+import { scheduleCleanup } from "./modules/maintenance/cleanup";
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -33,6 +34,7 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
   await once(server.listen(config.PORT, config.HOST), "listening");
   const { port } = server.address() as AddressInfo;
   logger.info({ port }, "Listening");
+  const stopCleanup = scheduleCleanup(dependencies);
 
   async function stop(): Promise<void> {
     const closed = once(server.close(), "close");
@@ -44,6 +46,7 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
     await closed;
     clearInterval(idleTimer);
     clearTimeout(timeoutTimer);
+    await stopCleanup();
     await closeDependencies(dependencies);
     logger.info("Stopped");
   }

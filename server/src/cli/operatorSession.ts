@@ -1,5 +1,3 @@
-import { drizzle } from "drizzle-orm/node-postgres";
-
 import { parseConfig, type Config } from "../config";
 import { migrateDatabase } from "../database/migrate";
 import {
@@ -7,6 +5,7 @@ import {
   type OrganizationWriteTransaction,
 } from "../database/organizationTransaction";
 import { organizations } from "../database/schema/organizations";
+import { createOwnerDatabase } from "../database/transaction";
 import { closeDependencies, createDependencies, type Dependencies } from "../dependencies";
 import { createLogger } from "../logger";
 import { CommandError, describeError, EXIT_CODES } from "./commandError";
@@ -48,10 +47,7 @@ export class OperatorSession {
   /** Runs as the database's owner, since the restricted role sees one organization at a time. */
   async listOrganizations(): Promise<OrganizationRow[]> {
     const { pool } = await this.getDependencies();
-    return drizzle({ client: pool, casing: "snake_case" })
-      .select()
-      .from(organizations)
-      .orderBy(organizations.name);
+    return createOwnerDatabase(pool).select().from(organizations).orderBy(organizations.name);
   }
 
   async findOrgId(nameOrId: string): Promise<string> {

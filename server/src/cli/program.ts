@@ -2,6 +2,7 @@ import { Command, CommanderError } from "commander";
 
 import { isTransientDatabaseError } from "../database/errors";
 import { CommandError, describeError, EXIT_CODES } from "./commandError";
+import { addDatabaseCommands } from "./commands/databaseCommands";
 import {
   addAssetCommands,
   addRootCauseCommands,
@@ -43,6 +44,7 @@ function createProgram(terminal: Terminal, session: OperatorSession): Command {
   addTemplateCommands(program, session);
   addRootCauseCommands(program, session);
   addWorkOrderCommands(program, session);
+  addDatabaseCommands(program, session);
   return program;
 }
 

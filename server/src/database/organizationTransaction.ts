@@ -18,6 +18,8 @@ export const OPERATOR_UID = "00000000-0000-0000-0000-000000000000";
 export interface OrganizationAccess {
   orgId: string;
   uid: string;
+  /** The sign-in that the access token belongs to. It must not have ended. */
+  sessionId: string;
   /** Any member passes when this is absent. */
   minimumRole?: "manager" | "admin";
 }
@@ -43,7 +45,7 @@ export interface OrganizationWriteTransaction extends OrganizationTransaction {
   notify(notification: OrganizationNotification): void;
 }
 
-/** The result of the `enter_organization` SQL function. */
+/** The results of the `enter_organization` and `is_session_live` SQL functions. */
 interface AccessRow {
   revision: string | null;
   denial: "unknown_user" | "not_member" | "removed" | "totp_required" | null;
@@ -51,12 +53,17 @@ interface AccessRow {
   group_ids: string[];
   former_group_ids: string[];
   has_managed: boolean;
+  is_session_live: boolean;
 }
 
 type Caller = OrganizationAccess & { isOperator?: boolean };
 
-function assertAccess({ denial, role }: AccessRow, { minimumRole }: Caller): void {
-  if (denial === "unknown_user") throw createUnauthorizedError();
+/** Releases the organization's lock when an instance disappears without closing its connection. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+function assertAccess(row: AccessRow, { minimumRole, isOperator }: Caller): void {
+  const { denial, role } = row;
+  if (!isOperator && !row.is_session_live) throw createUnauthorizedError();
   if (denial === "not_member") throw createForbiddenError();
   if (denial === "removed") {
     const message = "You are no longer a member of this organization.";
@@ -74,7 +81,7 @@ function assertAccess({ denial, role }: AccessRow, { minimumRole }: Caller): voi
   }
 }
 
-/** Begins the transaction, switches the role and checks the membership in one round trip. */
+/** Begins the transaction, switches the role and checks the caller in one round trip. */
 async function enterOrganization(
   client: PoolClient,
   caller: Caller,
@@ -84,7 +91,9 @@ async function enterOrganization(
   const results = (await client.query(
     `begin isolation level ${mode === "read" ? "repeatable read read only" : "read committed"};
     ${buildSecurityContextSql(caller)};
-    select * from enter_organization(${mode === "write"})`,
+    set local idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS};
+    select *, is_session_live(${escapeLiteral(caller.sessionId)})
+    from enter_organization(${mode === "write"})`,
   )) as unknown as QueryResult<AccessRow>[];
   const row = results.at(-1)?.rows[0];
   if (!row) throw new Error(`enter_organization returned no row for orgId ${caller.orgId}`);
@@ -112,6 +121,14 @@ export function runOrganizationRead<Result>(
     await client.query("commit");
     return result;
   });
+}
+
+/** Throws 401 or 403 without access. For a route that must refuse a caller before slow work. */
+export function checkAccess(
+  dependencies: DatabaseDependencies,
+  access: OrganizationAccess,
+): Promise<Actor> {
+  return runOrganizationRead(dependencies, access, async ({ actor }) => actor);
 }
 
 function runWrite<Result>(
@@ -168,5 +185,6 @@ export function runOperatorWrite<Result>(
   orgId: string,
   operation: (transaction: OrganizationWriteTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return runWrite(dependencies, { orgId, uid: OPERATOR_UID, isOperator: true }, operation);
+  const caller = { orgId, uid: OPERATOR_UID, sessionId: OPERATOR_UID, isOperator: true };
+  return runWrite(dependencies, caller, operation);
 }

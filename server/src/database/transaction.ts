@@ -41,6 +41,11 @@ function getDatabase(client: PoolClient): Database {
   return database;
 }
 
+/** Bypasses row-level security. For work that spans organizations, and never for a request. */
+export function createOwnerDatabase(pool: Pool): Database {
+  return drizzle({ client: pool, casing: "snake_case" });
+}
+
 /** Lends a connection to `operation`, which begins and commits. Rolls back when it throws. */
 export async function runOnConnection<Result>(
   pool: Pool,

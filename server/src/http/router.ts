@@ -1,10 +1,11 @@
 import { OpenAPIHono, z } from "@hono/zod-openapi";
 import type { Context } from "hono";
 
-import { runOrganizationRead } from "../database/organizationTransaction";
+import { checkAccess } from "../database/organizationTransaction";
 import { createValidationError } from "../errors";
 import { errorSchema, idSchema } from "../schemas/primitives";
 import type { AppEnvironment } from "./environment";
+import { getAccess } from "./organizationAccess";
 
 export const orgParamsSchema = z.object({ org: idSchema });
 export const orgRecordParamsSchema = z.object({ org: idSchema, id: idSchema });
@@ -12,8 +13,7 @@ export const orgRecordParamsSchema = z.object({ org: idSchema, id: idSchema });
 /** Throws 403 for a caller outside the path's organization, which takes precedence over 422. */
 async function assertMembership(c: Context<AppEnvironment>): Promise<void> {
   const orgId = idSchema.safeParse(c.req.param("org")).data;
-  const uid = c.get("auth")?.uid;
-  if (orgId && uid) await runOrganizationRead(c.var.dependencies, { orgId, uid }, async () => {});
+  if (orgId && c.get("auth")) await checkAccess(c.var.dependencies, getAccess(c, orgId));
 }
 
 /** Creates the router of one module. A request that fails its route's schemas gets 422. */

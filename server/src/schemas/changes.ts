@@ -20,6 +20,11 @@ export const changesPageSchema = z
   .object({
     cursor: z.string().openapi({ description: "Opaque. Pass it as `since` in the next request." }),
     hasMore: z.boolean(),
+    isReset: z.boolean().openapi({
+      description:
+        "True when the server was restored from a backup after it issued `since`. This page starts " +
+        "a first download, which replaces every record received before, whatever its revision.",
+    }),
     serverTime: timestampSchema,
     snapshotProgress: snapshotProgressSchema.nullable().openapi({
       description: "Set on the pages of a first download, and null on pages of later changes.",

@@ -51,7 +51,8 @@ export const mediaPathSchema = z
   .refine((path) => parseMediaPath(path) !== null, "must be a remotePath returned by POST /media");
 
 export const revisionSchema = z.int().openapi({
-  description: "The organization's change counter at the record's last change. It only grows.",
+  description:
+    "The organization's change counter at the record's last change. It only grows, until a page has `isReset`.",
 });
 
 export const errorSchema = z

@@ -51,7 +51,22 @@ export async function createTestServer({ environment, overrides }: TestServerOpt
     await database.drop();
   });
 
-  async function getAuthHeaders({ uid, sessionId = randomUUID() }: RequestOptions["as"] & {}) {
+  async function insertSession(uid: string) {
+    const sessionId = randomUUID();
+    await dependencies.pool.query(
+      `insert into sessions (id, uid, current_token_hash, refreshed_at)
+      select $1, id, '', now() from users where id = $2`,
+      [sessionId, uid],
+    );
+    return sessionId;
+  }
+
+  const sessionIdsByUid = new Map<string, Promise<string>>();
+
+  /** Without `sessionId`, all requests of a user share one sign-in. */
+  async function getAuthHeaders({ uid, sessionId }: RequestOptions["as"] & {}) {
+    if (!sessionId && !sessionIdsByUid.has(uid)) sessionIdsByUid.set(uid, insertSession(uid));
+    sessionId ??= await sessionIdsByUid.get(uid)!;
     return { authorization: `Bearer ${await dependencies.accessTokens.sign({ uid, sessionId })}` };
   }
 
@@ -82,6 +97,7 @@ export async function createTestServer({ environment, overrides }: TestServerOpt
     /** Connects as the owner, which bypasses row-level security. */
     db: drizzle({ client: dependencies.pool, casing: "snake_case" }),
     request,
+    insertSession,
     getAuthHeaders,
     /** Moves the server's clock until the end of the test. */
     advanceClock(durationMs: number) {

@@ -47,6 +47,8 @@ export const changeCounters = pgTable(
       .primaryKey()
       .references(() => organizations.id),
     revision: bigint({ mode: "number" }).notNull(),
+    /** Replaced after a restore, which makes the counter repeat revisions that devices have seen. */
+    epoch: uuid().notNull().defaultRandom(),
   },
   (table) => [createOrganizationPolicy(table.orgId)],
 );

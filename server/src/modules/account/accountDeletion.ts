@@ -3,10 +3,10 @@ import { eq } from "drizzle-orm";
 import { ACCOUNT_ERROR_CODES } from "@domain/account";
 
 import { users } from "../../database/schema/users";
-import { runAccountTransaction, type Transaction } from "../../database/transaction";
+import type { Transaction } from "../../database/transaction";
 import type { Dependencies } from "../../dependencies";
 import { ApiError } from "../../errors";
-import { loadUser, lockSignedInUser, type Caller } from "../auth/users";
+import { loadUser, lockSignedInUser, runSignedInTransaction, type Caller } from "../auth/users";
 import { findStoredAppleGrant, revokeStoredAppleGrant } from "../identities/storedAppleGrants";
 import { consumeCurrentCode, limitCodeAttempts } from "../twoFactor/codes";
 import { assertCurrentPassword } from "./currentPassword";
@@ -24,7 +24,7 @@ export async function deleteAccount(
   { password = "", code, clientAddress }: DeletionRequest,
 ): Promise<void> {
   const { uid } = caller;
-  const user = await runAccountTransaction(dependencies, uid, (transaction) =>
+  const user = await runSignedInTransaction(dependencies, caller, (transaction) =>
     loadUser(transaction, uid),
   );
   if (user.passwordHash !== null) {

@@ -6,7 +6,7 @@ import type { Dependencies } from "../../dependencies";
 import { ApiError } from "../../errors";
 import { hashPassword } from "../auth/passwords";
 import { endUserSessions } from "../auth/sessions";
-import { loadUser, lockSignedInUser, type Caller } from "../auth/users";
+import { loadUser, lockSignedInUser, runSignedInTransaction, type Caller } from "../auth/users";
 import { assertCurrentPassword } from "./currentPassword";
 
 interface PasswordChange {
@@ -21,7 +21,7 @@ export async function changePassword(
   caller: Caller,
   { currentPassword, newPassword, clientAddress }: PasswordChange,
 ): Promise<void> {
-  const user = await runAccountTransaction(dependencies, caller.uid, (transaction) =>
+  const user = await runSignedInTransaction(dependencies, caller, (transaction) =>
     loadUser(transaction, caller.uid),
   );
   if (user.passwordHash === null) {

@@ -1,6 +1,5 @@
 import { createRoute, z } from "@hono/zod-openapi";
 
-import { runAccountTransaction } from "../../database/transaction";
 import { authenticated } from "../../http/authentication";
 import {
   createRouter,
@@ -13,6 +12,7 @@ import { membershipSchema } from "../../schemas/organization";
 import { nameSchema } from "../../schemas/primitives";
 import { getClientAddress } from "../auth/clientAddress";
 import { passwordSchema, twoFactorCodeSchema } from "../auth/credentialSchemas";
+import { runSignedInTransaction } from "../auth/users";
 import { deleteAccount } from "./accountDeletion";
 import { getProfile, listMemberships, renameUser } from "./profile";
 
@@ -28,7 +28,7 @@ accountRoutes.openapi(
   }),
   async (c) => {
     const { uid } = c.var.auth;
-    const user = await runAccountTransaction(c.var.dependencies, uid, (transaction) =>
+    const user = await runSignedInTransaction(c.var.dependencies, c.var.auth, (transaction) =>
       getProfile(transaction, uid),
     );
     return c.json(user, 200);
@@ -46,7 +46,7 @@ accountRoutes.openapi(
   }),
   async (c) => {
     const { uid } = c.var.auth;
-    const user = await runAccountTransaction(c.var.dependencies, uid, (transaction) =>
+    const user = await runSignedInTransaction(c.var.dependencies, c.var.auth, (transaction) =>
       renameUser(transaction, uid, c.req.valid("json").displayName),
     );
     return c.json(user, 200);
@@ -69,8 +69,10 @@ accountRoutes.openapi(
   }),
   async (c) => {
     const { uid } = c.var.auth;
-    const memberships = await runAccountTransaction(c.var.dependencies, uid, (transaction) =>
-      listMemberships(transaction, uid),
+    const memberships = await runSignedInTransaction(
+      c.var.dependencies,
+      c.var.auth,
+      (transaction) => listMemberships(transaction, uid),
     );
     return c.json({ memberships }, 200);
   },

@@ -2,6 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { runOrganizationRead } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -27,10 +28,8 @@ activityRoutes.openapi(
   }),
   async (c) => {
     const { org, id } = c.req.valid("param");
-    const events = await runOrganizationRead(
-      c.var.dependencies,
-      { orgId: org, uid: c.var.auth.uid },
-      (transaction) => listActivity(transaction, id),
+    const events = await runOrganizationRead(c.var.dependencies, getAccess(c, org), (transaction) =>
+      listActivity(transaction, id),
     );
     return c.json({ events }, 200);
   },

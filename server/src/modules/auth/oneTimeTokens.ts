@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, type SQL } from "drizzle-orm";
+import { and, eq, gt, type SQL } from "drizzle-orm";
 
 import { oneTimeTokens } from "../../database/schema/credentials";
 import type { Transaction } from "../../database/transaction";
@@ -16,10 +16,6 @@ export async function createOneTimeToken(
   purpose: Purpose,
   uid: string,
 ): Promise<string> {
-  await db
-    .delete(oneTimeTokens)
-    .where(and(eq(oneTimeTokens.uid, uid), lte(oneTimeTokens.expiresAt, now.toISOString())));
-
   const token = generateSecret();
   const expiresAt = new Date(now.getTime() + LIFETIME_MS[purpose]).toISOString();
   await db.insert(oneTimeTokens).values({ tokenHash: hashSecret(token), uid, purpose, expiresAt });

@@ -30,10 +30,6 @@ export async function startSession(
   { db, now }: Transaction,
   uid: string,
 ): Promise<TokenPair> {
-  await db
-    .delete(sessions)
-    .where(and(eq(sessions.uid, uid), lte(sessions.refreshedAt, getIdleCutoff(now))));
-
   const sessionId = randomUUID();
   const refreshToken = generateSecret();
   const tokenHash = hashSecret(refreshToken);
@@ -129,6 +125,7 @@ function buildSessionFilter({ db }: Transaction, tokenHash: string): SQL {
   return inArray(sessions.id, sessionIds);
 }
 
-function getIdleCutoff(now: Date): string {
+/** A session that was last refreshed at or before the returned time has expired. */
+export function getIdleCutoff(now: Date): string {
   return new Date(now.getTime() - IDLE_TIMEOUT_MS).toISOString();
 }

@@ -2,7 +2,11 @@ import { and, eq, isNotNull } from "drizzle-orm";
 
 import { sessions } from "../../database/schema/credentials";
 import { users } from "../../database/schema/users";
-import type { Transaction } from "../../database/transaction";
+import {
+  runAccountTransaction,
+  type DatabaseDependencies,
+  type Transaction,
+} from "../../database/transaction";
 import { createUnauthorizedError } from "../../errors";
 
 export type UserRow = typeof users.$inferSelect;
@@ -38,13 +42,27 @@ export async function lockUser({ db }: Transaction, uid: string): Promise<UserRo
   return user;
 }
 
-/**
- * Like `lockUser`, and throws 401 when the caller's sign-in has ended. An access token outlives
- * its sign-in by some minutes, which must not be enough to give itself a new way in.
- */
+/** Throws 401 when the caller's sign-in has ended, which its access token does not show. */
+async function assertSignedIn({ db }: Transaction, { sessionId }: Caller): Promise<void> {
+  const sessionCount = await db.$count(sessions, eq(sessions.id, sessionId));
+  if (sessionCount === 0) throw createUnauthorizedError();
+}
+
+/** Like `lockUser`, and throws 401 when the caller's sign-in has ended. */
 export async function lockSignedInUser(transaction: Transaction, caller: Caller): Promise<UserRow> {
   const user = await lockUser(transaction, caller.uid);
-  const sessionCount = await transaction.db.$count(sessions, eq(sessions.id, caller.sessionId));
-  if (sessionCount === 0) throw createUnauthorizedError();
+  await assertSignedIn(transaction, caller);
   return user;
+}
+
+/** Like `runAccountTransaction`, and throws 401 when the caller's sign-in has ended. */
+export function runSignedInTransaction<Result>(
+  dependencies: DatabaseDependencies,
+  caller: Caller,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runAccountTransaction(dependencies, caller.uid, async (transaction) => {
+    await assertSignedIn(transaction, caller);
+    return operation(transaction);
+  });
 }

@@ -13,6 +13,8 @@ export type ScanPhase = (typeof SCAN_PHASES)[number];
 /** A cursor only selects among rows that the caller may read, so it needs no signature. */
 const cursorSchema = z.object({
   orgId: idSchema,
+  /** The epoch of the change counter. Revisions of different epochs cannot be compared. */
+  epoch: idSchema,
   /** The device has every change up to this revision, except what the pending scan will send. */
   revision: z.int().min(0),
   /** The caller's access when the cursor was issued. A change of either starts a new scan. */

@@ -1,6 +1,9 @@
+import { eq } from "drizzle-orm";
+
 import { canManage } from "@domain/permissions";
 
 import type { OrganizationTransaction } from "../../database/organizationTransaction";
+import { changeCounters } from "../../database/schema/organizations";
 import type { ChangesPage } from "../../schemas/changes";
 import {
   decodeCursor,
@@ -64,13 +67,14 @@ async function readNextPage(transaction: OrganizationTransaction, cursor: Cursor
   return { records, next: { ...cursor, revision } };
 }
 
-async function readFirstPage(transaction: OrganizationTransaction): Promise<Page> {
+async function readFirstPage(transaction: OrganizationTransaction, epoch: string): Promise<Page> {
   const { orgId, actor, revision } = transaction;
   const [referenceData, templates, { records, next }] = await Promise.all([
     selectReferenceData(transaction, { after: -1, upTo: revision }),
     selectCurrentTemplates(transaction),
     readNextPage(transaction, {
       orgId,
+      epoch,
       revision,
       isManager: canManage(actor.role),
       groupsHash: hashGroups(actor),
@@ -82,21 +86,31 @@ async function readFirstPage(transaction: OrganizationTransaction): Promise<Page
   return { records: { ...records, ...referenceData, templates }, next };
 }
 
+async function readEpoch({ db, orgId }: OrganizationTransaction): Promise<string> {
+  const [counter] = await db.select().from(changeCounters).where(eq(changeCounters.orgId, orgId));
+  if (!counter) throw new Error(`orgId ${orgId} has no change counter`);
+  return counter.epoch;
+}
+
 export async function readChanges(
   transaction: OrganizationTransaction,
   since: string | undefined,
 ): Promise<ChangesPage> {
   const cursor = since ? decodeCursor(since, transaction.orgId) : null;
-  // A cursor is ahead of the counter after the database was restored from a backup.
+  const epoch = await readEpoch(transaction);
+  // A cursor ahead of the counter reveals a restore that did not start a new epoch.
+  const isReset =
+    cursor !== null && (cursor.epoch !== epoch || cursor.revision > transaction.revision);
   const { records, next } =
-    cursor === null || cursor.revision > transaction.revision
-      ? await readFirstPage(transaction)
+    cursor === null || isReset
+      ? await readFirstPage(transaction, epoch)
       : await readNextPage(transaction, rescanOnAccessChange(transaction, cursor));
 
   const isScanning = next.phases.length > 0;
   return {
     cursor: encodeCursor({ ...next, isFirstDownload: next.isFirstDownload && isScanning }),
     hasMore: isScanning || next.revision < transaction.revision,
+    isReset,
     serverTime: transaction.now.toISOString(),
     snapshotProgress: next.isFirstDownload ? getSnapshotProgress(next) : null,
     ...records,

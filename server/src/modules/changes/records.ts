@@ -16,7 +16,7 @@ import { toWorkOrder } from "../workOrders/workOrderRecord";
 
 export type PageRecords = Omit<
   ChangesPage,
-  "cursor" | "hasMore" | "serverTime" | "snapshotProgress"
+  "cursor" | "hasMore" | "serverTime" | "snapshotProgress" | "isReset"
 >;
 
 export const EMPTY_RECORDS: PageRecords = {

@@ -2,6 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { runOrganizationRead } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -31,7 +32,7 @@ changeRoutes.openapi(
   async (c) => {
     const page = await runOrganizationRead(
       c.var.dependencies,
-      { orgId: c.req.valid("param").org, uid: c.var.auth.uid },
+      getAccess(c, c.req.valid("param").org),
       (transaction) => readChanges(transaction, c.req.valid("query").since),
     );
     return c.json(page, 200);

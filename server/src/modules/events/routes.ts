@@ -1,10 +1,12 @@
 import { createRoute } from "@hono/zod-openapi";
 import { streamSSE } from "hono/streaming";
 
+import { checkAccess } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import { createRouter, describeErrors, orgParamsSchema } from "../../http/router";
 import { organizationEventSchema } from "../../schemas/changes";
-import { loadActor, streamEvents } from "./streamEvents";
+import { streamEvents } from "./streamEvents";
 
 export const eventRoutes = createRouter();
 
@@ -28,8 +30,8 @@ eventRoutes.openapi(
   }),
   async (c) => {
     const { dependencies, auth } = c.var;
-    const access = { orgId: c.req.valid("param").org, uid: auth.uid };
-    await loadActor(dependencies, access);
+    const access = getAccess(c, c.req.valid("param").org);
+    await checkAccess(dependencies, access);
 
     // Without this header nginx buffers the events.
     c.header("X-Accel-Buffering", "no");

@@ -5,10 +5,7 @@ import type { SSEStreamingApi } from "hono/streaming";
 import { isAssignedTo, type Actor } from "@domain/permissions";
 
 import type { OrganizationNotification } from "../../database/notifications";
-import {
-  runOrganizationRead,
-  type OrganizationAccess,
-} from "../../database/organizationTransaction";
+import { checkAccess, type OrganizationAccess } from "../../database/organizationTransaction";
 import type { Dependencies } from "../../dependencies";
 import { ApiError } from "../../errors";
 import type { OrganizationEvent } from "../../schemas/changes";
@@ -17,11 +14,6 @@ import type { OrganizationEvent } from "../../schemas/changes";
 const HEARTBEAT_INTERVAL_MS = 20_000;
 /** Each `changed` event makes a device pull, so a burst of writes is sent as one event. */
 const MIN_EVENT_INTERVAL_MS = 250;
-
-/** Throws 403 when the user has no access to the organization. */
-export function loadActor(dependencies: Dependencies, access: OrganizationAccess): Promise<Actor> {
-  return runOrganizationRead(dependencies, access, async ({ actor }) => actor);
-}
 
 function toEvents(notifications: OrganizationNotification[], actor: Actor): OrganizationEvent[] {
   const assignments = notifications
@@ -75,7 +67,7 @@ export async function streamEvents(
 
       // Whatever ends a membership also notifies, so access is checked before anything is sent.
       const notifications = pending.splice(0);
-      const actor = await loadActor(dependencies, access);
+      const actor = await checkAccess(dependencies, access);
       for (const event of toEvents(notifications, actor)) {
         await stream.writeSSE({ data: JSON.stringify(event) });
       }

@@ -9,6 +9,7 @@ import type {
 import { groups, members } from "../../database/schema/organizations";
 import { ApiError, createForbiddenError } from "../../errors";
 import type { Group } from "../../schemas/organization";
+import { getNameKey } from "../spreadsheets/sheet";
 
 const GROUP_COLUMNS = {
   id: groups.id,
@@ -87,7 +88,7 @@ async function assertNameAvailable(
   ownId?: string,
 ): Promise<void> {
   const isTaken = (await listGroups(transaction)).some(
-    (group) => group.id !== ownId && group.name.toLowerCase() === name.toLowerCase(),
+    (group) => group.id !== ownId && getNameKey(group.name) === getNameKey(name),
   );
   if (isTaken) throw new ApiError(409, "duplicate_name", `There is already a group named ${name}.`);
 }

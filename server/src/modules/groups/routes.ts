@@ -2,6 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { runOrganizationRead, runOrganizationWrite } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -12,7 +13,6 @@ import {
 } from "../../http/router";
 import { groupSchema } from "../../schemas/organization";
 import { nameSchema } from "../../schemas/primitives";
-import { getAdminAccess } from "../members/adminAccess";
 import { createGroup, deleteGroup, listGroups, renameGroup } from "./groups";
 
 const groupWriteSchema = z.object({ name: nameSchema });
@@ -32,7 +32,7 @@ groupRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = getAdminAccess(c, c.req.valid("param").org);
+    const access = getAccess(c, c.req.valid("param").org, "admin");
     const groups = await runOrganizationRead(c.var.dependencies, access, listGroups);
     return c.json({ groups }, 200);
   },
@@ -51,7 +51,7 @@ groupRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = getAdminAccess(c, c.req.valid("param").org);
+    const access = getAccess(c, c.req.valid("param").org, "admin");
     const group = await runOrganizationWrite(c.var.dependencies, access, (transaction) =>
       createGroup(transaction, c.req.valid("json").name),
     );
@@ -75,7 +75,7 @@ groupRoutes.openapi(
     const { org, id } = c.req.valid("param");
     const group = await runOrganizationWrite(
       c.var.dependencies,
-      getAdminAccess(c, org),
+      getAccess(c, org, "admin"),
       (transaction) => renameGroup(transaction, id, c.req.valid("json").name),
     );
     return c.json(group, 200);
@@ -93,7 +93,7 @@ groupRoutes.openapi(
   }),
   async (c) => {
     const { org, id } = c.req.valid("param");
-    await runOrganizationWrite(c.var.dependencies, getAdminAccess(c, org), (transaction) =>
+    await runOrganizationWrite(c.var.dependencies, getAccess(c, org, "admin"), (transaction) =>
       deleteGroup(transaction, id),
     );
     return c.body(null, 204);

@@ -4,8 +4,9 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { LIMITS } from "@domain/limits";
 
-import { runOrganizationRead, runOrganizationWrite } from "../../database/organizationTransaction";
+import { checkAccess, runOrganizationWrite } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -69,16 +70,12 @@ importRoutes.openapi(
     },
   }),
   async (c) => {
-    const { dependencies, auth } = c.var;
-    const access = {
-      orgId: c.req.valid("param").org,
-      uid: auth.uid,
-      minimumRole: "manager",
-    } as const;
+    const { dependencies } = c.var;
+    const access = getAccess(c, c.req.valid("param").org, "manager");
     const isDryRun = c.req.valid("query").dryRun === "true";
 
     // The file is read between two transactions, so that the upload holds no lock.
-    await runOrganizationRead(dependencies, access, async () => {});
+    await checkAccess(dependencies, access);
     const bytes = await receiveMultipartFile(c, LIMITS.importBytes, (file) =>
       buffer(file.readChunks(LIMITS.importBytes)),
     );

@@ -12,7 +12,7 @@ import { listMemberships } from "../account/profile";
 import { hashPassword } from "../auth/passwords";
 import { hashSecret } from "../auth/secrets";
 import { startSession } from "../auth/sessions";
-import { findPasswordUser, lockUser } from "../auth/users";
+import { findPasswordUser, lockSignedInUser, type Caller } from "../auth/users";
 import type { Acceptance, Invitation, InvitationPreview, NewAccount } from "./schemas";
 
 /** The result of the `find_invitation` SQL function. */
@@ -79,11 +79,12 @@ export async function acceptAsNewUser(
 export function acceptAsSignedInUser(
   dependencies: Dependencies,
   code: InvitationCode,
-  uid: string,
+  caller: Caller,
   isOtherEmailConfirmed: boolean,
 ): Promise<Acceptance> {
+  const { uid } = caller;
   return runAccountTransaction(dependencies, uid, async (transaction) => {
-    const user = await lockUser(transaction, uid);
+    const user = await lockSignedInUser(transaction, caller);
     const { orgId, orgName, email, accountUid } = await loadPendingInvitation(transaction, code);
 
     if (accountUid !== undefined && accountUid !== uid) {

@@ -52,7 +52,7 @@ invitationAcceptanceRoutes.openapi(
     const code = { id: c.req.valid("param").id, secret };
     const caller = await readAccessToken(c);
     const acceptance = caller
-      ? await acceptAsSignedInUser(c.var.dependencies, code, caller.uid, confirmOtherEmail)
+      ? await acceptAsSignedInUser(c.var.dependencies, code, caller, confirmOtherEmail)
       : await acceptAsNewUser(c.var.dependencies, code, account);
     return c.json(acceptance, 200);
   },

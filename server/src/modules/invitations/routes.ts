@@ -2,6 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { runOrganizationRead, runOrganizationWrite } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -10,7 +11,6 @@ import {
   orgParamsSchema,
   orgRecordParamsSchema,
 } from "../../http/router";
-import { getAdminAccess } from "../members/adminAccess";
 import { inviteByEmail } from "./invitationEmail";
 import { listInvitations, revokeInvitation } from "./invitations";
 import { invitationSchema, invitationWriteSchema } from "./schemas";
@@ -33,7 +33,7 @@ invitationRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = getAdminAccess(c, c.req.valid("param").org);
+    const access = getAccess(c, c.req.valid("param").org, "admin");
     const invitations = await runOrganizationRead(c.var.dependencies, access, listInvitations);
     return c.json({ invitations }, 200);
   },
@@ -53,7 +53,7 @@ invitationRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = getAdminAccess(c, c.req.valid("param").org);
+    const access = getAccess(c, c.req.valid("param").org, "admin");
     return c.json(await inviteByEmail(c.var.dependencies, access, c.req.valid("json")), 201);
   },
 );
@@ -69,7 +69,7 @@ invitationRoutes.openapi(
   }),
   async (c) => {
     const { org, id } = c.req.valid("param");
-    await runOrganizationWrite(c.var.dependencies, getAdminAccess(c, org), (transaction) =>
+    await runOrganizationWrite(c.var.dependencies, getAccess(c, org, "admin"), (transaction) =>
       revokeInvitation(transaction, id),
     );
     return c.body(null, 204);

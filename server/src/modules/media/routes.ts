@@ -1,7 +1,8 @@
 import { createRoute, z } from "@hono/zod-openapi";
 
-import { runOrganizationRead } from "../../database/organizationTransaction";
+import { checkAccess, runOrganizationRead } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import { createRouter, describeErrors, describeJsonResponse } from "../../http/router";
 import { storedMediaSchema } from "../../schemas/media";
 import { idSchema, sha256Schema } from "../../schemas/primitives";
@@ -29,11 +30,11 @@ mediaRoutes.openapi(
     },
   }),
   async (c) => {
-    const { dependencies, auth } = c.var;
+    const { dependencies } = c.var;
     const { orgId, sha256 } = c.req.valid("query");
-    const access = { orgId, uid: auth.uid };
+    const access = getAccess(c, orgId);
     // Refuses a caller without access before any of the body is read.
-    await runOrganizationRead(dependencies, access, async () => {});
+    await checkAccess(dependencies, access);
     const storedMedia = await receiveMultipartFile(c, MAX_UPLOAD_BYTES, (file) =>
       uploadMedia(dependencies, access, sha256, file),
     );
@@ -54,12 +55,10 @@ mediaRoutes.openapi(
     responses: { ...STORED_OBJECT_RESPONSES, ...describeErrors(401, 403, 404, 422) },
   }),
   async (c) => {
-    const { dependencies, auth } = c.var;
+    const { dependencies } = c.var;
     const { org: orgId, fileName } = c.req.valid("param");
-    const identity = await runOrganizationRead(
-      dependencies,
-      { orgId, uid: auth.uid },
-      (transaction) => authorizeMediaRead(transaction, `${orgId}/${fileName}`),
+    const identity = await runOrganizationRead(dependencies, getAccess(c, orgId), (transaction) =>
+      authorizeMediaRead(transaction, `${orgId}/${fileName}`),
     );
     const storedObject =
       c.req.valid("query").size === "thumbnail"

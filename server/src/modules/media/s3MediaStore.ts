@@ -1,5 +1,5 @@
-import { createReadStream } from "node:fs";
-import { mkdtemp, rm, stat, writeFile } from "node:fs/promises";
+import { randomUUID } from "node:crypto";
+import { open, rm, writeFile, type FileHandle } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import type { Readable } from "node:stream";
@@ -27,6 +27,14 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** A download holds its socket for as long as the client reads, so the default of 50 is too low. */
 const MAX_SOCKET_COUNT = 1000;
 
+/** The file has no name, so the system frees it when it is closed or the process is killed. */
+async function openAnonymousFile(): Promise<FileHandle> {
+  const filePath = path.join(tmpdir(), `torquemark-upload-${randomUUID()}`);
+  const file = await open(filePath, "wx+", 0o600);
+  await rm(filePath);
+  return file;
+}
+
 export function createS3Client({ region, endpoint, credentials }: S3Settings): S3Client {
   return new S3Client({
     region,
@@ -48,9 +56,9 @@ export function createS3MediaStore(settings: S3Settings): MediaStore {
   const client = createS3Client(settings);
   const { bucket } = settings;
 
-  async function uploadFile(key: string, filePath: string): Promise<number> {
-    const { size } = await stat(filePath);
-    const body = createReadStream(filePath);
+  async function uploadFile(key: string, file: FileHandle): Promise<number> {
+    const { size } = await file.stat();
+    const body = file.createReadStream({ start: 0 });
     try {
       await client.send(
         new PutObjectCommand({ Bucket: bucket, Key: key, Body: body, ContentLength: size }),
@@ -64,13 +72,12 @@ export function createS3MediaStore(settings: S3Settings): MediaStore {
   return {
     // PutObject needs the length in advance, so the content goes to a temporary file first.
     async write(key, content) {
-      const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "torquemark-upload-"));
+      const file = await openAnonymousFile();
       try {
-        const filePath = path.join(temporaryDirectory, "content");
-        await writeFile(filePath, content);
-        return await uploadFile(key, filePath);
+        await writeFile(file, content);
+        return await uploadFile(key, file);
       } finally {
-        await rm(temporaryDirectory, { recursive: true, force: true });
+        await file.close();
       }
     },
 

@@ -2,6 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { runOrganizationRead, runOrganizationWrite } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -10,7 +11,6 @@ import {
   orgParamsSchema,
   orgRecordParamsSchema,
 } from "../../http/router";
-import { getAdminAccess } from "./adminAccess";
 import { listMembers, removeMember, resetMemberTotp, updateMember } from "./members";
 import { memberChangesSchema, memberDetailSchema } from "./schemas";
 
@@ -32,7 +32,7 @@ memberRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = getAdminAccess(c, c.req.valid("param").org);
+    const access = getAccess(c, c.req.valid("param").org, "admin");
     const members = await runOrganizationRead(c.var.dependencies, access, listMembers);
     return c.json({ members }, 200);
   },
@@ -54,7 +54,7 @@ memberRoutes.openapi(
     const { org, id } = c.req.valid("param");
     const member = await runOrganizationWrite(
       c.var.dependencies,
-      getAdminAccess(c, org),
+      getAccess(c, org, "admin"),
       (transaction) => updateMember(transaction, id, c.req.valid("json")),
     );
     return c.json(member, 200);
@@ -75,7 +75,7 @@ memberRoutes.openapi(
   }),
   async (c) => {
     const { org, id } = c.req.valid("param");
-    await runOrganizationWrite(c.var.dependencies, getAdminAccess(c, org), (transaction) =>
+    await runOrganizationWrite(c.var.dependencies, getAccess(c, org, "admin"), (transaction) =>
       removeMember(transaction, id),
     );
     return c.body(null, 204);
@@ -97,7 +97,7 @@ memberRoutes.openapi(
   }),
   async (c) => {
     const { org, id } = c.req.valid("param");
-    await runOrganizationWrite(c.var.dependencies, getAdminAccess(c, org), (transaction) =>
+    await runOrganizationWrite(c.var.dependencies, getAccess(c, org, "admin"), (transaction) =>
       resetMemberTotp(transaction, id),
     );
     return c.body(null, 204);

@@ -2,6 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 
 import { runOrganizationRead, runOrganizationWrite } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -10,7 +11,6 @@ import {
   orgParamsSchema,
 } from "../../http/router";
 import { organizationSchema } from "../../schemas/organization";
-import { getAdminAccess } from "../members/adminAccess";
 import { getOrganization, organizationChangesSchema, updateOrganization } from "./settings";
 
 export const organizationSettingsRoutes = createRouter();
@@ -28,7 +28,7 @@ organizationSettingsRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = { orgId: c.req.valid("param").org, uid: c.var.auth.uid };
+    const access = getAccess(c, c.req.valid("param").org);
     return c.json(await runOrganizationRead(c.var.dependencies, access, getOrganization), 200);
   },
 );
@@ -46,7 +46,7 @@ organizationSettingsRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = getAdminAccess(c, c.req.valid("param").org);
+    const access = getAccess(c, c.req.valid("param").org, "admin");
     const organization = await runOrganizationWrite(c.var.dependencies, access, (transaction) =>
       updateOrganization(transaction, c.req.valid("json")),
     );

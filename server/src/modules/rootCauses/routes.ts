@@ -2,6 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { runOrganizationRead, runOrganizationWrite } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -35,11 +36,7 @@ rootCauseRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = {
-      orgId: c.req.valid("param").org,
-      uid: c.var.auth.uid,
-      minimumRole: "manager",
-    } as const;
+    const access = getAccess(c, c.req.valid("param").org, "manager");
     const rootCauses = await runOrganizationRead(c.var.dependencies, access, listRootCauses);
     return c.json({ rootCauses }, 200);
   },
@@ -58,11 +55,7 @@ rootCauseRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = {
-      orgId: c.req.valid("param").org,
-      uid: c.var.auth.uid,
-      minimumRole: "manager",
-    } as const;
+    const access = getAccess(c, c.req.valid("param").org, "manager");
     const cause = await runOrganizationWrite(c.var.dependencies, access, (transaction) =>
       createRootCause(transaction, c.req.valid("json")),
     );
@@ -85,7 +78,7 @@ rootCauseRoutes.openapi(
   }),
   async (c) => {
     const { org, id } = c.req.valid("param");
-    const access = { orgId: org, uid: c.var.auth.uid, minimumRole: "manager" } as const;
+    const access = getAccess(c, org, "manager");
     const cause = await runOrganizationWrite(c.var.dependencies, access, (transaction) =>
       updateRootCause(transaction, id, c.req.valid("json")),
     );

@@ -3,6 +3,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 import { runOrganizationWrite } from "../../database/organizationTransaction";
 import { getWorkOrderOrgId } from "../../database/workOrderOrganization";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import { createRouter, describeErrors, describeJsonResponse } from "../../http/router";
 import { shareLinkSchema } from "../../schemas/media";
 import { idSchema } from "../../schemas/primitives";
@@ -28,10 +29,8 @@ shareLinkRoutes.openapi(
     const { dependencies, auth } = c.var;
     const { id } = c.req.valid("param");
     const orgId = await getWorkOrderOrgId(dependencies, auth.uid, id);
-    const token = await runOrganizationWrite(
-      dependencies,
-      { orgId, uid: auth.uid },
-      (transaction) => ensureShareToken(transaction, id),
+    const token = await runOrganizationWrite(dependencies, getAccess(c, orgId), (transaction) =>
+      ensureShareToken(transaction, id),
     );
     const url = `${dependencies.getPublicUrl(c.req.url)}/r/${token}`;
     return c.json({ token, url, detailsUrl: `${url}/details` }, 200);
@@ -54,10 +53,8 @@ shareLinkRoutes.openapi(
     const { dependencies, auth } = c.var;
     const { id } = c.req.valid("param");
     const orgId = await getWorkOrderOrgId(dependencies, auth.uid, id);
-    await runOrganizationWrite(
-      dependencies,
-      { orgId, uid: auth.uid, minimumRole: "manager" },
-      (transaction) => revokeShareToken(transaction, id),
+    await runOrganizationWrite(dependencies, getAccess(c, orgId, "manager"), (transaction) =>
+      revokeShareToken(transaction, id),
     );
     return c.body(null, 204);
   },

@@ -3,6 +3,7 @@ import { createRoute } from "@hono/zod-openapi";
 import { runOrganizationWrite } from "../../database/organizationTransaction";
 import { createValidationError } from "../../errors";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -30,7 +31,7 @@ batchRoutes.openapi(
     },
   }),
   async (c) => {
-    const { dependencies, auth } = c.var;
+    const { dependencies } = c.var;
     const parsedWrites = c.req
       .valid("json")
       .writes.map((write) => batchWriteSchema.safeParse(write));
@@ -38,7 +39,7 @@ batchRoutes.openapi(
 
     const results = await runOrganizationWrite(
       dependencies,
-      { orgId: c.req.valid("param").org, uid: auth.uid },
+      getAccess(c, c.req.valid("param").org),
       (transaction) => applyWrites(transaction, validWrites),
     );
 

@@ -5,6 +5,7 @@ import type { ContentfulStatusCode } from "hono/utils/http-status";
 import { runOrganizationWrite } from "../../database/organizationTransaction";
 import { ApiError } from "../../errors";
 import type { AppEnvironment } from "../../http/environment";
+import { getAccess } from "../../http/organizationAccess";
 import { idempotencyKeySchema, type BatchResult, type BatchWrite } from "../../schemas/batch";
 import { applyWrites } from "./applyWrites";
 
@@ -23,7 +24,7 @@ export async function applySingleWrite<Write extends BatchWrite>(
   const idempotencyKey = c.req.header("idempotency-key");
   const [result] = await runOrganizationWrite(
     c.var.dependencies,
-    { orgId, uid: c.var.auth.uid },
+    getAccess(c, orgId),
     (transaction) => applyWrites(transaction, [{ ...write, idempotencyKey }]),
   );
 

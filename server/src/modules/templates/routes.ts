@@ -2,6 +2,7 @@ import { createRoute, z } from "@hono/zod-openapi";
 
 import { runOrganizationRead, runOrganizationWrite } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -31,11 +32,7 @@ templateRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = {
-      orgId: c.req.valid("param").org,
-      uid: c.var.auth.uid,
-      minimumRole: "manager",
-    } as const;
+    const access = getAccess(c, c.req.valid("param").org, "manager");
     const templates = await runOrganizationRead(c.var.dependencies, access, listTemplates);
     return c.json({ templates }, 200);
   },
@@ -63,7 +60,7 @@ templateRoutes.openapi(
   }),
   async (c) => {
     const { org, id, version } = c.req.valid("param");
-    const access = { orgId: org, uid: c.var.auth.uid, minimumRole: "manager" } as const;
+    const access = getAccess(c, org, "manager");
     const template = await runOrganizationRead(c.var.dependencies, access, (transaction) =>
       getTemplateVersion(transaction, id, version),
     );
@@ -84,11 +81,7 @@ templateRoutes.openapi(
     },
   }),
   async (c) => {
-    const access = {
-      orgId: c.req.valid("param").org,
-      uid: c.var.auth.uid,
-      minimumRole: "manager",
-    } as const;
+    const access = getAccess(c, c.req.valid("param").org, "manager");
     const template = await runOrganizationWrite(c.var.dependencies, access, (transaction) =>
       createTemplate(transaction, c.req.valid("json")),
     );
@@ -113,7 +106,7 @@ templateRoutes.openapi(
   }),
   async (c) => {
     const { org, id } = c.req.valid("param");
-    const access = { orgId: org, uid: c.var.auth.uid, minimumRole: "manager" } as const;
+    const access = getAccess(c, org, "manager");
     const template = await runOrganizationWrite(c.var.dependencies, access, (transaction) =>
       updateTemplate(transaction, id, c.req.valid("json")),
     );

@@ -2,6 +2,7 @@ import { createRoute } from "@hono/zod-openapi";
 
 import { runOrganizationRead } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
+import { getAccess } from "../../http/organizationAccess";
 import {
   createRouter,
   describeErrors,
@@ -56,10 +57,8 @@ workOrderRoutes.openapi(
   }),
   async (c) => {
     const { org, id } = c.req.valid("param");
-    const detail = await runOrganizationRead(
-      c.var.dependencies,
-      { orgId: org, uid: c.var.auth.uid },
-      (transaction) => getWorkOrderDetail(transaction, id),
+    const detail = await runOrganizationRead(c.var.dependencies, getAccess(c, org), (transaction) =>
+      getWorkOrderDetail(transaction, id),
     );
     return c.json(detail, 200);
   },
