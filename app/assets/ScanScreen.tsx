@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useRef, useState, type ReactElement } from "react";
-import { Keyboard, type ScrollView } from "react-native";
+import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
 
 import type { RootScreenProps } from "@/app/navigation/routes";
 import { NoAssetFound } from "@/components/scan/NoAssetFound";
@@ -15,7 +15,6 @@ import { useWorkspace } from "@/hooks/useSession";
 export function ScanScreen({ navigation }: RootScreenProps<"Scan">): ReactElement {
   const { actor } = useWorkspace();
   const isFocused = useIsFocused();
-  const scrollRef = useRef<ScrollView>(null);
   const [serial, setSerial] = useState("");
   const hasSerial = serial.trim() !== "";
   const { lookUp, unmatchedCode, errorMessage } = useAssetLookup((asset) =>
@@ -25,7 +24,6 @@ export function ScanScreen({ navigation }: RootScreenProps<"Scan">): ReactElemen
   function findTypedSerial(): void {
     if (!hasSerial) return;
     Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: 0 });
     lookUp({ value: serial.trim(), source: "typed" });
   }
 
@@ -38,9 +36,8 @@ export function ScanScreen({ navigation }: RootScreenProps<"Scan">): ReactElemen
       title="Find asset"
       subtitle="Scan a code or type a serial"
       syncIndicator="chip"
-      scrollRef={scrollRef}
       footer={
-        <ActionBar hint={hasSerial ? null : "Type a serial to search without the camera."}>
+        <ActionBar hint={hasSerial ? null : "Type a serial to search by hand."}>
           <Button
             label="Find asset"
             icon="search"
@@ -50,15 +47,6 @@ export function ScanScreen({ navigation }: RootScreenProps<"Scan">): ReactElemen
         </ActionBar>
       }
     >
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-      {unmatchedCode && (
-        <NoAssetFound
-          code={unmatchedCode.value}
-          onRegister={canManage(actor.role) ? () => registerAsset(unmatchedCode) : undefined}
-        />
-      )}
-      {/* Only one camera preview can be active, so a covered screen releases its own. */}
-      {isFocused && <Scanner onScan={(value) => lookUp({ value, source: "scanned" })} />}
       <Card>
         <TextField
           label="Serial number"
@@ -73,6 +61,15 @@ export function ScanScreen({ navigation }: RootScreenProps<"Scan">): ReactElemen
           onSubmitEditing={findTypedSerial}
         />
       </Card>
+      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      {unmatchedCode && (
+        <NoAssetFound
+          code={unmatchedCode.value}
+          onRegister={canManage(actor.role) ? () => registerAsset(unmatchedCode) : undefined}
+        />
+      )}
+      {/* Only one camera preview can be active, so a covered screen releases its own. */}
+      {isFocused && <Scanner onScan={(value) => lookUp({ value, source: "scanned" })} />}
     </SignedInScreen>
   );
 }

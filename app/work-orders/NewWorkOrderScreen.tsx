@@ -6,11 +6,11 @@ import { AssetField } from "@/components/dispatch/AssetField";
 import { ChecklistField } from "@/components/dispatch/ChecklistField";
 import { ScheduleFields } from "@/components/dispatch/ScheduleFields";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
-import { ActionBar, Button, Card, TextField, useDiscardGuard, useToast } from "@/components/ui";
+import { ActionBar, Button, Card, TextField, useDiscardGuard } from "@/components/ui";
 import { SPACING } from "@/constants/theme";
 import { LIMITS } from "@/domain/limits";
 import { useNewWorkOrder } from "@/hooks/dispatch/useNewWorkOrder";
-import { getErrorMessage } from "@/services/userError";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 export function NewWorkOrderScreen({
   navigation,
@@ -20,7 +20,7 @@ export function NewWorkOrderScreen({
     route.params?.assetId,
   );
   const { discardDialog, allowLeaving } = useDiscardGuard(hasChanges);
-  const showToast = useToast();
+  const showError = useErrorToast();
   const missingNames = [!asset && "asset", !checklist.template && "checklist"].filter(Boolean);
 
   async function createAndOpen(): Promise<void> {
@@ -30,7 +30,7 @@ export function NewWorkOrderScreen({
       allowLeaving();
       navigation.replace("WorkOrder", { workOrderId });
     } catch (error) {
-      showToast({ message: getErrorMessage(error), tone: "danger" });
+      showError(error);
     }
   }
 

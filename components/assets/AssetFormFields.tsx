@@ -89,7 +89,7 @@ export function AssetFormFields({
           name="qrValue"
           label="QR value"
           labelDetail="Optional"
-          hint="Scan an existing label, or leave it empty to generate one."
+          hint="Leave it empty to generate one."
           icon="qr-code-outline"
           autoCapitalize="none"
           autoCorrect={false}

@@ -22,7 +22,12 @@ export function AssetPhoto({ source }: AssetPhotoProps): ReactElement {
   function renderContent(): ReactElement {
     if (uri) {
       return (
-        <Image accessible alt="Asset photo" source={{ uri }} style={StyleSheet.absoluteFill} />
+        <Image
+          accessible
+          accessibilityLabel="Asset photo"
+          source={{ uri }}
+          style={StyleSheet.absoluteFill}
+        />
       );
     }
     if (!original.isError) {

@@ -70,7 +70,7 @@ interface AssetHistoryProps {
 export function AssetHistory({ assetId, onOpen }: AssetHistoryProps): ReactElement {
   const colors = useColors();
   const nowMs = useNow();
-  const { isComplete } = useDownloadState();
+  const { isPartial } = useDownloadState();
   const { query, loadMore, totalCount } = useAssetHistory(assetId);
 
   function renderRow({ workOrder, rootCause, checklistName }: AssetWorkOrder): ReactElement {
@@ -98,10 +98,10 @@ export function AssetHistory({ assetId, onOpen }: AssetHistoryProps): ReactEleme
       <SectionTitle>History</SectionTitle>
       <ListGroup>
         {query.data.map(renderRow)}
-        {(query.data.length === 0 || !isComplete) && (
+        {(query.data.length === 0 || isPartial) && (
           <ListRow
-            title={isComplete ? "No past work orders" : "History is still downloading"}
-            subtitle="Closed orders appear here with their root cause."
+            title={isPartial ? "History is still downloading" : "No past work orders"}
+            subtitle="Closed orders and their causes go here."
             leading={<IconHolder icon="time-outline" tone="neutral" size={40} />}
           />
         )}

@@ -6,11 +6,11 @@ import { canManage } from "@/domain/permissions";
 import { formatWorkOrderNumber } from "@/domain/workOrder";
 import { useFollowUp } from "@/hooks/dispatch/useFollowUp";
 import { useTeam } from "@/hooks/dispatch/useTeam";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { useLocalCommand } from "@/hooks/useLocalCommand";
 import { useNow } from "@/hooks/useNow";
 import { useWorkspace } from "@/hooks/useSession";
 import type { LocalWorkOrder } from "@/services/database/editableRecords";
-import { getErrorMessage } from "@/services/userError";
 import type { Inspection } from "@/services/workOrders/inspection";
 import { updateWorkOrder, type ManagerChanges } from "@/services/workOrders/workOrderCommands";
 import { formatDateTime } from "@/utils/formatDate";
@@ -37,6 +37,7 @@ function ManagerMenu({ workOrder }: { workOrder: LocalWorkOrder }): ReactElement
   const team = useTeam();
   const nowMs = useNow();
   const showToast = useToast();
+  const showError = useErrorToast();
   const followUpAction = useFollowUp(workOrder);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -47,7 +48,7 @@ function ManagerMenu({ workOrder }: { workOrder: LocalWorkOrder }): ReactElement
   function saveChanges(changes: ManagerChanges, message: string): void {
     update.mutate(changes, {
       onSuccess: () => showToast({ message, tone: "success" }),
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: "danger" }),
+      onError: showError,
     });
   }
 

@@ -12,7 +12,7 @@ interface NoAssetFoundProps {
 }
 
 export function NoAssetFound({ code, onRegister }: NoAssetFoundProps): ReactElement {
-  const { isComplete } = useDownloadState();
+  const { isPartial } = useDownloadState();
   useAnnouncement(`No asset found for ${code}`);
 
   return (
@@ -24,9 +24,9 @@ export function NoAssetFound({ code, onRegister }: NoAssetFoundProps): ReactElem
           <Text variant="footnote" color="textMuted" numberOfLines={2}>
             {`Nothing matches “${code}”.`}
           </Text>
-          {!isComplete && (
+          {isPartial && (
             <Text variant="footnote" color="textMuted">
-              Some assets have not been downloaded yet.
+              Assets are still downloading.
             </Text>
           )}
         </View>

@@ -35,12 +35,14 @@ export function Viewfinder({ onScan, onError }: ViewfinderProps): ReactElement {
   return (
     <View style={[styles.viewfinder, { backgroundColor: colors.media }]}>
       <CodeScanner isTorchOn={isTorchOn} onScan={handleScan} onError={onError} />
-      <View aria-hidden style={styles.frame}>
-        {CORNER_ROTATIONS.map((rotate) => (
-          <View key={rotate} style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
-            <View style={[styles.corner, { borderColor: colors.primary }]} />
-          </View>
-        ))}
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.centered]}>
+        <View style={styles.frame}>
+          {CORNER_ROTATIONS.map((rotate) => (
+            <View key={rotate} style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
+              <View style={[styles.corner, { borderColor: colors.primary }]} />
+            </View>
+          ))}
+        </View>
       </View>
       <View style={[styles.hint, { backgroundColor: colors.mediaScrim }]}>
         <Text variant="footnote" weight="medium" color="onSolid" align="center">
@@ -63,11 +65,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 240,
     alignItems: "center",
-    justifyContent: "center",
     borderRadius: RADII.card,
     overflow: "hidden",
   },
-  frame: { width: 148, height: 148 },
+  centered: { alignItems: "center", justifyContent: "center" },
+  frame: { height: "55%", maxHeight: 240, aspectRatio: 1 },
   corner: {
     width: 36,
     height: 36,

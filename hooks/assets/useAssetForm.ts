@@ -2,14 +2,13 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
-import { useToast } from "@/components/ui";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { useLocalCommand } from "@/hooks/useLocalCommand";
 import { useWorkspace } from "@/hooks/useSession";
 import type { Asset } from "@/services/api/types";
 import { DuplicateAssetError, saveAsset } from "@/services/assets/assetCommands";
 import { assetFormSchema, type AssetFormValues } from "@/services/assets/assetFormSchema";
 import type { PreparedFile } from "@/services/media/mediaFiles";
-import { getErrorMessage } from "@/services/userError";
 
 /** A new photo, null for a removed one, or undefined while the stored one is kept. */
 export type PhotoChange = PreparedFile | null | undefined;
@@ -41,7 +40,7 @@ function getFormValues(asset: Partial<Asset>): AssetFormValues {
 /** `asset` is the stored asset to edit, or the known values of a new one. */
 export function useAssetForm(asset: Partial<Asset>): AssetFormState {
   const workspace = useWorkspace();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [photo, setPhoto] = useState<PhotoChange>();
   const form = useForm<AssetFormValues>({
     resolver: zodResolver(assetFormSchema),
@@ -63,7 +62,7 @@ export function useAssetForm(asset: Partial<Asset>): AssetFormState {
         const fieldError = { type: "duplicate", message: error.message };
         form.setError(error.field, fieldError, { shouldFocus: true });
       } else {
-        showToast({ message: getErrorMessage(error), tone: "danger" });
+        showError(error);
       }
     }
     return assetId;

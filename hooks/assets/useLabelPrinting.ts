@@ -1,11 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { useToast } from "@/components/ui";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { useWorkspace } from "@/hooks/useSession";
 import type { Asset } from "@/services/api/types";
 import { listAssets, type AssetFilter } from "@/services/assets/assetQueries";
 import { MAX_LABEL_COUNT, printLabels } from "@/services/labels/printLabels";
-import { getErrorMessage } from "@/services/userError";
 
 interface LabelPrinting {
   isPrinting: boolean;
@@ -15,11 +14,11 @@ interface LabelPrinting {
 
 export function useLabelPrinting(): LabelPrinting {
   const workspace = useWorkspace();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const printing = useMutation({
     mutationFn: async (loadAssets: () => Promise<Asset[]>) =>
       printLabels(workspace, await loadAssets()),
-    onError: (error) => showToast({ message: getErrorMessage(error), tone: "danger" }),
+    onError: showError,
   });
 
   return {

@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 
 import { useToast } from "@/components/ui";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { useLocalCommand } from "@/hooks/useLocalCommand";
 import { useLocalQuery } from "@/hooks/useLocalQuery";
 import { useWorkspace } from "@/hooks/useSession";
 import type { LocalWorkOrder } from "@/services/database/editableRecords";
 import { createFollowUp, findFollowUp } from "@/services/dispatch/followUp";
-import { getErrorMessage } from "@/services/userError";
 
 interface FollowUpAction {
   label: string;
@@ -18,6 +18,7 @@ export function useFollowUp(workOrder: LocalWorkOrder): FollowUpAction {
   const workspace = useWorkspace();
   const navigation = useNavigation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const command = useLocalCommand(() => createFollowUp(workspace, workOrder.id));
   const { data: followUp } = useLocalQuery(["followUp", workOrder.id], (reader) =>
     findFollowUp(reader, workOrder),
@@ -29,7 +30,7 @@ export function useFollowUp(workOrder: LocalWorkOrder): FollowUpAction {
       if (!followUp) showToast({ message: "Follow-up created", tone: "success" });
       navigation.dispatch(StackActions.push("WorkOrder", { workOrderId }));
     } catch (error) {
-      showToast({ message: getErrorMessage(error), tone: "danger" });
+      showError(error);
     }
   }
 
