@@ -11,6 +11,7 @@ import {
   type DatabaseDependencies,
   type Transaction,
 } from "./transaction";
+import { runInWriteQueue } from "./writeQueue";
 
 /** Recorded as the actor of what the operator does from the command line. */
 export const OPERATOR_UID = "00000000-0000-0000-0000-000000000000";
@@ -172,7 +173,9 @@ export function runOrganizationWrite<Result>(
   access: OrganizationAccess,
   operation: (transaction: OrganizationWriteTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return runWrite(dependencies, access, operation);
+  return runInWriteQueue(dependencies.pool, access.orgId, () =>
+    runWrite(dependencies, access, operation),
+  );
 }
 
 /**

@@ -1,0 +1,114 @@
+import { describe, expect, it } from "vitest";
+
+import { ROLES } from "@domain/permissions";
+
+import { runOperatorWrite } from "../../src/database/organizationTransaction";
+import { organizations } from "../../src/database/schema/organizations";
+import { routes } from "../../src/routes";
+import { updateMember } from "../support/syncClient";
+import { operations } from "./openApiOperations";
+import { callRoute, createRouteFixture, createRouteServer } from "./routeFixture";
+import {
+  ACCOUNT_ROUTES,
+  buildValidRequest,
+  ORGANIZATION_ROUTES,
+  PUBLIC_ROUTES,
+} from "./routeRules";
+
+const server = await createRouteServer();
+
+// A denied request changes nothing, so the tests of denials share these.
+const own = await createRouteFixture(server);
+const other = await createRouteFixture(server);
+const withRemovedAdmin = await createRouteFixture(server);
+await updateMember(server, withRemovedAdmin.admin, { active: false });
+const withTotpRequired = await createRouteFixture(server);
+await runOperatorWrite(server.dependencies, withTotpRequired.orgId, ({ db }) =>
+  db.update(organizations).set({ requireTotp: true }),
+);
+
+const FORBIDDEN = { status: 403, code: "forbidden" };
+const UNAUTHORIZED = { status: 401, code: "unauthorized" };
+
+const operationNames = operations.map(({ name }) => name).sort();
+
+it("has an access rule for every documented route", () => {
+  const ruleNames = [...PUBLIC_ROUTES, ...ACCOUNT_ROUTES, ...Object.keys(ORGANIZATION_ROUTES)];
+
+  expect(ruleNames.sort()).toEqual(operationNames);
+});
+
+it("documents every route that it serves", () => {
+  const servedNames = routes.routes
+    .filter(({ method }) => method !== "ALL")
+    .map(({ method, path }) => `${method} ${path.replace(/:(\w+)/g, "{$1}")}`);
+
+  expect([...new Set(servedNames)].sort()).toEqual(operationNames);
+});
+
+describe.each(operations.filter(({ name }) => ACCOUNT_ROUTES.includes(name)))(
+  "$name",
+  (operation) => {
+    it("refuses a signed-out caller", async () => {
+      expect(await callRoute(server, operation, {})).toEqual(UNAUTHORIZED);
+    });
+  },
+);
+
+describe.each(operations.filter(({ name }) => name in ORGANIZATION_ROUTES))(
+  "$name",
+  (operation) => {
+    const [lowestRole] = ORGANIZATION_ROUTES[operation.name]!;
+    const lowerRoles = ROLES.slice(ROLES.indexOf(lowestRole) + 1);
+    const allowedRoles = ROLES.filter((role) => !lowerRoles.includes(role));
+    const call = (fixture, caller?, orgId?) =>
+      callRoute(server, operation, buildValidRequest(operation.name, fixture, orgId), caller);
+
+    it.each(allowedRoles)("allows the %s", async (role) => {
+      const fixture = await createRouteFixture(server);
+
+      expect(await call(fixture, fixture[role])).toEqual({
+        status: expect.toBeOneOf([200, 201, 204]),
+      });
+    });
+
+    it.each(lowerRoles)("forbids the %s", async (role) => {
+      expect(await call(own, own[role])).toEqual(FORBIDDEN);
+    });
+
+    it("refuses a signed-out caller", async () => {
+      expect(await call(own)).toEqual(UNAUTHORIZED);
+    });
+
+    it("forbids the admin of another organization", async () => {
+      expect(await call(own, other.admin)).toEqual(FORBIDDEN);
+    });
+
+    if (/\{org\}.*\{/.test(operation.path)) {
+      it("forbids another organization's record under the caller's organization", async () => {
+        expect(await call(own, other.admin, other.orgId)).toEqual(FORBIDDEN);
+      });
+    }
+
+    it("refuses a removed member", async () => {
+      const result = await call(withRemovedAdmin, withRemovedAdmin.admin);
+
+      expect(result).toEqual({ status: 403, code: "membership_removed" });
+    });
+
+    it("refuses a member who has not enrolled the required second factor", async () => {
+      const result = await call(withTotpRequired, withTotpRequired.admin);
+
+      expect(result).toEqual({ status: 403, code: "totp_required" });
+    });
+  },
+);
+
+it("answers 403 and not 422 to an invalid body from another organization", async () => {
+  const response = await server.request("POST", `/orgs/${own.orgId}/batch`, {
+    as: other.admin,
+    body: {},
+  });
+
+  expect(response.status).toBe(403);
+});
