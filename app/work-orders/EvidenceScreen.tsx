@@ -7,7 +7,7 @@ import { EvidenceCaption } from "@/components/evidence/EvidenceCaption";
 import { EvidenceViewer } from "@/components/evidence/EvidenceViewer";
 import { MissingEvidence } from "@/components/evidence/MissingEvidence";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
-import { ActionBar, Button, Dialog, IconButton, Row } from "@/components/ui";
+import { ActionBar, Button, Dialog, IconButton, Row, SkeletonList } from "@/components/ui";
 import { InspectionFallback } from "@/components/work-orders/InspectionFallback";
 import { useEvidenceCapture } from "@/hooks/inspection/useEvidenceCapture";
 import { useReportedCommand } from "@/hooks/inspection/useReportedCommand";
@@ -30,6 +30,14 @@ export function EvidenceScreen({ route, navigation }: RootScreenProps<"Evidence"
   if (!query.data) return <InspectionFallback title="Evidence" query={query} />;
   const inspection = query.data;
   const evidence = inspection.evidence.find(({ id }) => id === evidenceId);
+  // A retake removes this evidence just before the screen switches to its replacement.
+  if (!evidence && capture.isCapturing) {
+    return (
+      <SignedInScreen title="Evidence" syncIndicator="chip">
+        <SkeletonList count={1} />
+      </SignedInScreen>
+    );
+  }
   if (!evidence) return <MissingEvidence onBack={() => navigation.goBack()} />;
 
   const { stepId, slotId, mediaType } = evidence;

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps, ReactElement } from "react";
 
 import type { RootScreenProps } from "@/app/navigation/routes";
+import { ActivityLink } from "@/components/activity/ActivityLink";
+import { RefusedWorkNotice } from "@/components/activity/RefusedWorkNotice";
 import { RootCauseCard } from "@/components/diagnosis/RootCauseCard";
 import { FollowUpButton } from "@/components/dispatch/FollowUpButton";
 import { WorkOrderMenu } from "@/components/dispatch/WorkOrderMenu";
@@ -58,6 +60,10 @@ function WorkOrderOverview({ inspection }: { inspection: Inspection }): ReactEle
     if (isCompleted) {
       return { label: "View report", icon: "document-text-outline", onPress: openReport };
     }
+    if (workOrder.status === "open" && inspection.isRevoked) {
+      const openPanel = (): void => navigation.navigate("Tabs", { screen: "Panel" }, { pop: true });
+      return { label: "Back to work orders", variant: "secondary", onPress: openPanel };
+    }
     if (workOrder.status === "open") return { label: "Start", icon: "play", onPress: startOrder };
     if (currentStep) {
       const label = `Continue step ${currentIndex + 1}`;
@@ -80,6 +86,7 @@ function WorkOrderOverview({ inspection }: { inspection: Inspection }): ReactEle
         </ActionBar>
       }
     >
+      <RefusedWorkNotice inspection={inspection} />
       <WithdrawnCloseNotice inspection={inspection} />
       <AssignmentNotice
         inspection={inspection}
@@ -108,6 +115,7 @@ function WorkOrderOverview({ inspection }: { inspection: Inspection }): ReactEle
           onOpenReport={openReport}
         />
       )}
+      <ActivityLink workOrderId={workOrderId} />
     </SignedInScreen>
   );
 }

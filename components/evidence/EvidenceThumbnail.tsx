@@ -58,7 +58,7 @@ export function EvidenceThumbnail({
         </Row>
       )}
       <View style={styles.syncState}>
-        <IconHolder icon={icon} tone={tone} size={24} />
+        <IconHolder icon={icon} tone={tone} size={22} />
       </View>
     </Touchable>
   );
@@ -76,9 +76,9 @@ const styles = StyleSheet.create({
   duration: {
     position: "absolute",
     left: SPACING.xs,
-    bottom: SPACING.xs,
+    top: SPACING.xs,
     paddingHorizontal: 6,
     borderRadius: RADII.full,
   },
-  syncState: { position: "absolute", top: 3, right: 3 },
+  syncState: { position: "absolute", right: 3, bottom: 3 },
 });

@@ -23,7 +23,7 @@ interface DetailProps {
 function Detail({ icon, text, color = "textMuted" }: DetailProps): ReactElement | null {
   if (text === "") return null;
   return (
-    <Row gap={6} style={styles.shrinking}>
+    <Row gap={6} style={styles.detail}>
       <Icon name={icon} size={16} color={color} />
       <Text variant="footnote" color={color} style={styles.shrinking}>
         {text}
@@ -82,7 +82,7 @@ export function WorkOrderBrief({
   return (
     <Card>
       {workOrder.description.trim() !== "" && <Description text={workOrder.description} />}
-      <Row isWrapping style={styles.details}>
+      <Row isWrapping gap={6}>
         <Detail {...getScheduleDetail(inspection, nowMs)} />
         {relations && <Detail icon="person-outline" text={describeAssignment(relations)} />}
         <Detail icon="location-outline" text={joinDetails(asset.customerName, asset.location)} />
@@ -96,6 +96,6 @@ export function WorkOrderBrief({
 
 const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
-  details: { columnGap: SPACING.lg, rowGap: 6 },
+  detail: { flexShrink: 1, paddingRight: SPACING.sm },
   expandButton: { alignSelf: "flex-start", marginVertical: -SPACING.md },
 });

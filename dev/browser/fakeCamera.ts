@@ -1,5 +1,6 @@
 import type { Camera, Capture } from "@/services/device/camera";
 
+import { useDevSettings } from "../simulation/devSettings";
 import { readBlob } from "./blobs";
 import { drawToCanvas, saveJpeg } from "./canvas";
 import { SAMPLE_MEDIA_URIS } from "./sampleMedia";
@@ -9,7 +10,7 @@ const PHOTO_COUNT_KEY = "torquemark-dev-photo-count";
 const CLIP_DURATION_MS = 4000;
 
 /** Returns the sample photos in turn, also across a reload. */
-async function capturePhoto(): Promise<Capture> {
+async function captureSamplePhoto(): Promise<Capture> {
   const photoCount = Number(localStorage.getItem(PHOTO_COUNT_KEY));
   localStorage.setItem(PHOTO_COUNT_KEY, String(photoCount + 1));
   const sampleUri = PHOTO_URIS[photoCount % PHOTO_URIS.length] ?? SAMPLE_MEDIA_URIS.motor;
@@ -19,6 +20,13 @@ async function capturePhoto(): Promise<Capture> {
   context.fillStyle = "rgba(255, 255, 255, 0.6)";
   context.fillText(`IMG ${crypto.randomUUID().slice(0, 8)}`, 20, context.canvas.height - 20);
   return { mediaType: "photo", ...(await saveJpeg(context.canvas, 0.9)) };
+}
+
+async function capturePhoto(): Promise<Capture> {
+  const uri = useDevSettings.getState().cameraPhotoUri;
+  if (uri === null) return captureSamplePhoto();
+  const { width, height } = await createImageBitmap(await readBlob(uri));
+  return { mediaType: "photo", uri, width, height };
 }
 
 async function captureVideo(): Promise<Capture> {

@@ -23,8 +23,8 @@ export const fakeImageProcessor: ImageProcessor = {
   scaleToFile: async (uri, { maxDimension, quality }) =>
     saveJpeg(await scaleImage(uri, maxDimension), quality),
 
-  async scaleToBase64(uri, { maxDimension, quality }) {
-    const dataUri = (await scaleImage(uri, maxDimension)).toDataURL("image/jpeg", quality);
+  async scaleToBase64(uri, { maxDimension, quality, format = "jpeg" }) {
+    const dataUri = (await scaleImage(uri, maxDimension)).toDataURL(`image/${format}`, quality);
     return dataUri.slice(dataUri.indexOf(",") + 1);
   },
 

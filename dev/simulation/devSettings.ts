@@ -8,6 +8,8 @@ export interface DevSettings {
   isStorageLow: boolean;
   isVideoTooLong: boolean;
   isMenuHidden: boolean;
+  /** In a browser, the camera returns this file unchanged in place of a sample photo. */
+  cameraPhotoUri: string | null;
   /** These two replace the default addresses at the next load, in a browser. */
   apiUrl: string | null;
   printUrl: string | null;
@@ -22,6 +24,7 @@ export const useDevSettings = create<DevSettings>(() => ({
   isStorageLow: false,
   isVideoTooLong: false,
   isMenuHidden: false,
+  cameraPhotoUri: null,
   apiUrl: null,
   printUrl: null,
 }));

@@ -34,7 +34,10 @@ export async function captureScreen(
   for (const variant of getVariants()) {
     await applyVariant(page, variant);
     await prepare?.();
-    await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+    // An image on a hidden screen loads lazily, so it never completes.
+    await page.waitForFunction(() =>
+      Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+    );
     const directory = path.join(ROOT_DIRECTORY, "screenshots", scenarioName, variant.name);
     const filePath = path.join(directory, `${screenName}.png`);
     await page.screenshot({ path: filePath });

@@ -83,6 +83,24 @@ export class InspectionPage {
     await this.pressButton("Save signature");
   }
 
+  /** The sync after sign-in also downloads the photos of the user's active orders. */
+  async waitForFirstSync() {
+    await expect(this.getButton(/^Online, nothing to send/)).toBeVisible();
+  }
+
+  /** Completes the last two steps of the seeded "No cooling" checklist, and its diagnosis. */
+  async finishCoolingOrder() {
+    await this.getInput("Evaporating temperature").fill("-18,5");
+    await this.getInput("Suction pressure").fill("2.25");
+    await this.chooseAnswer("Condenser coil", "Dusty");
+    await this.takePhoto();
+    await this.pressButton("Next");
+    await this.getInput("Glycol outlet temperature").fill("-7.5");
+    await this.chooseAnswer("Cooling restored", "Yes");
+    await this.pressButton("Next");
+    await this.chooseCause("Refrigerant leak");
+  }
+
   async closeOrder() {
     await expect(this.getText("A closed order can no longer be changed.")).toBeVisible();
     await this.pressButton("Close order");

@@ -15,6 +15,7 @@ export type CapturePrompt =
 
 export interface EvidenceCapture {
   permission: CameraPermission;
+  isCapturing: boolean;
   prompt: CapturePrompt | null;
   dismissPrompt(): void;
   /** Checks the permission and the storage, then opens the camera. */
@@ -54,6 +55,7 @@ export function useEvidenceCapture(onSaved?: (evidenceId: string) => void): Evid
 
   return {
     permission,
+    isCapturing: command.isPending,
     prompt,
     dismissPrompt: () => setPrompt(null),
     startCapture,

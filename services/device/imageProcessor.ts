@@ -9,9 +9,11 @@ export interface ScaleOptions {
   maxDimension: number;
   /** JPEG quality from 0 to 1. */
   quality: number;
+  /** Defaults to JPEG, in which transparent pixels turn black. */
+  format?: "jpeg" | "png";
 }
 
-/** Every result is an upright JPEG: EXIF orientation is applied to the pixels. */
+/** Every result is upright: EXIF orientation is applied to the pixels. */
 export interface ImageProcessor {
   /** Writes a temporary file and leaves the source unchanged. */
   scaleToFile(uri: string, options: ScaleOptions): Promise<ImageFile>;

@@ -2,11 +2,10 @@ import { getCurrentTimestamp } from "@/services/sync/localEdit";
 import { UserError } from "@/services/userError";
 import { commitClose } from "@/services/workOrders/closeCommands";
 import type { OrganizationContext } from "@/services/workspace";
-import { getDistinctValues } from "@/utils/collections";
 
 import { loadReportRecords } from "./reportData";
 import { renderReport } from "./reportDocument";
-import { checkReportPhotos, getImagePath, scaleReportImages } from "./reportImages";
+import { checkReportPhotos, scaleReportImages } from "./reportImages";
 
 /** The share of the progress that scaling the images takes. Printing takes the rest. */
 const SCALING_PERCENT = 80;
@@ -19,20 +18,14 @@ export async function closeWorkOrder(
 ): Promise<void> {
   const { uid, orgId, database, device } = context;
   const records = await database.read((reader) => loadReportRecords(reader, { uid, orgId, woId }));
-  const { inspection, organization } = records;
+  const { inspection } = records;
 
   const missingPhotosMessage = await checkReportPhotos(context, inspection);
   if (missingPhotosMessage !== null) throw new UserError(missingPhotosMessage);
 
-  const mediaPaths = getDistinctValues([
-    organization.logoPath,
-    ...inspection.evidence.map(getImagePath),
-  ]);
-  const images = await scaleReportImages(context, mediaPaths, (scaledCount) =>
-    onProgress((SCALING_PERCENT * scaledCount) / mediaPaths.length),
+  const images = await scaleReportImages(context, records, (completedShare) =>
+    onProgress(SCALING_PERCENT * completedShare),
   );
-
-  onProgress(SCALING_PERCENT);
   const closedAt = await getCurrentTimestamp(context);
   const pdfUri = await device.printer.printToFile(renderReport({ ...records, closedAt, images }));
   try {

@@ -18,7 +18,7 @@ export interface ReportRecords {
 /** Everything that a report shows. */
 export interface ReportData extends ReportRecords {
   closedAt: string;
-  /** Base64 JPEGs by media path. The logo and the still of a video can be missing. */
+  /** Data URIs by media path. The logo and the still of a video can be missing. */
   images: ReadonlyMap<string, string>;
 }
 

@@ -66,7 +66,3 @@ export function renderPair(left: Html | undefined, right: Html | undefined): Htm
     </tr>
   </table>`;
 }
-
-export function toDataUri(base64Jpeg: string): string {
-  return `data:image/jpeg;base64,${base64Jpeg}`;
-}

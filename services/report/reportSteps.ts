@@ -22,7 +22,6 @@ import {
   renderHeading,
   renderPair,
   renderValueCell,
-  toDataUri,
   type Measurement,
 } from "./reportParts";
 import { formatZonedTime } from "./reportTime";
@@ -45,7 +44,9 @@ function renderAnswer(
   const cells = measurement
     ? html`${renderValueCell(field, value, 1)}
         <td class="muted">${measurement.range}</td>
-        <td class="muted">${measurement.passRange && `pass ${measurement.passRange}`}</td>
+        <td class="muted pass-range">
+          ${measurement.passRange && `pass ${measurement.passRange}`}
+        </td>
         <td class="muted">
           ${measurement.previousValue && `previous ${measurement.previousValue}`}
         </td>`
@@ -86,7 +87,7 @@ function renderFigure(evidence: Evidence, hint: string, { images }: ReportData):
   const videoLabel = joinDetails("Video", durationMs !== null && formatClipDuration(durationMs));
 
   return html`<div class="frame">
-      ${image && html`<img src="${toDataUri(image)}" alt="${hint}" />`} ${renderMarks(evidence)}
+      ${image && html`<img src="${image}" alt="${hint}" />`} ${renderMarks(evidence)}
       ${mediaType === "video" && html`<span class="badge">${videoLabel}</span>`}
     </div>
     <div class="caption">

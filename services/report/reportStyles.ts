@@ -48,7 +48,8 @@ const BODY_RULES = `
 
   .answers td, .answers th { padding: 5.5pt 4pt; border-bottom: 0.75pt solid ${COLORS.border}; }
   .answers th { font-size: 8.5pt; font-weight: 600; color: ${COLORS.textMuted}; }
-  .answers .label { width: 34%; }
+  .answers .label { width: 30%; }
+  .answers .pass-range { width: 21%; }
   .answers .value { font-weight: 700; }
   .answers .text { font-weight: 400; white-space: pre-wrap; }
   .answers .muted { font-size: 8.5pt; }

@@ -11,13 +11,7 @@ import { getInitials } from "@/utils/formatText";
 import { html, type Html } from "./html";
 import type { ReportData } from "./reportData";
 import { listFailureReasons } from "./reportOutcome";
-import {
-  listMeasurements,
-  renderHeading,
-  renderPair,
-  renderValueCell,
-  toDataUri,
-} from "./reportParts";
+import { listMeasurements, renderHeading, renderPair, renderValueCell } from "./reportParts";
 import { formatReportTime, formatTimeZone, formatZonedTime } from "./reportTime";
 
 const NO_VALUE = "—";
@@ -42,7 +36,7 @@ function renderTitle({ organization, images, inspection }: ReportData): Html {
   const { workOrder, template } = inspection;
   const logo = images.get(organization.logoPath ?? "");
   const emblem = logo
-    ? html`<img src="${toDataUri(logo)}" alt="Logo" />`
+    ? html`<img src="${logo}" alt="Logo" />`
     : html`<span class="initials">${getInitials(organization.name)}</span>`;
   const checklist = `${template.name}, version ${template.version}`;
 
@@ -147,7 +141,7 @@ function renderMeasurements(data: ReportData): Html | null {
           <th class="label">Reading</th>
           <th>Value</th>
           <th>Range</th>
-          <th>Pass range</th>
+          <th class="pass-range">Pass range</th>
           <th>Previous</th>
         </tr>
       </thead>

@@ -10,7 +10,7 @@ const VIDEO_LOAD_TIMEOUT_MS = 15_000;
 
 async function scaleImage(
   source: string | VideoThumbnail,
-  { maxDimension, quality }: ScaleOptions,
+  { maxDimension, quality, format }: ScaleOptions,
 ): Promise<ImageFile> {
   const context = ImageManipulator.manipulate(source);
   // A 12 megapixel bitmap holds 48 MB, which the garbage collector does not hurry to free.
@@ -25,7 +25,7 @@ async function scaleImage(
       nativeObjects.push(image);
     }
     const { uri, width, height } = await image.saveAsync({
-      format: SaveFormat.JPEG,
+      format: format === "png" ? SaveFormat.PNG : SaveFormat.JPEG,
       compress: quality,
     });
     return { uri, width, height };
