@@ -33,6 +33,7 @@ it.each([
   "root-cause import",
   "root-cause export",
   "work-order export",
+  "database finish-restore",
 ])("prints the help of %s with no configuration", async (command) => {
   const result = await runCommand([...command.split(" "), "--help"], { DATABASE_URL: "" });
 
