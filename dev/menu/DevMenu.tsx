@@ -79,7 +79,7 @@ export function DevMenu({ runtime, pushGateway }: DevMenuProps): ReactElement | 
         <ListGroup>
           {accounts.map((account) => (
             <ListRow
-              key={account.email}
+              key={`${account.email} ${account.organization}`}
               title={account.email}
               subtitle={
                 account.role ? `${account.role} · ${account.organization}` : "No membership"
