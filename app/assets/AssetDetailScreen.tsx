@@ -6,6 +6,7 @@ import { AssetPhoto } from "@/components/assets/AssetPhoto";
 import { AssetUnavailable } from "@/components/assets/AssetUnavailable";
 import { ActiveWorkOrders, AssetHistory } from "@/components/assets/AssetWorkOrders";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
+import { AssetTrends } from "@/components/trends/AssetTrends";
 import { ActionBar, Button, Dialog, IconButton } from "@/components/ui";
 import { ASSET_KIND_APPEARANCE } from "@/constants/labels";
 import { getAssetTitle } from "@/domain/asset";
@@ -71,6 +72,7 @@ export function AssetDetailScreen({
         onOpen={openWorkOrder}
         onCreate={isManager ? openNewWorkOrder : undefined}
       />
+      <AssetTrends assetId={assetId} onOpen={openWorkOrder} />
       <AssetHistory assetId={assetId} onOpen={openWorkOrder} />
       <Dialog
         isVisible={isNoOrderDialogOpen}

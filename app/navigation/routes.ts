@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { SignerRole } from "@/domain/drawing";
+import type { InsightFilter, PeriodDayCount } from "@/services/insights/insightConditions";
 
 export type TabParamList = {
   Panel: undefined;
@@ -38,6 +39,8 @@ export type RootStackParamList = {
   Diagnosis: { workOrderId: string };
   Report: { workOrderId: string };
   Signature: { workOrderId: string; role: SignerRole };
+  Activity: { workOrderId: string; isUnappliedOnly?: boolean };
+  ActivityEvidence: { workOrderId: string; entryId: string };
 
   // Assets and dispatch
   AssetDetail: { assetId: string };
@@ -46,6 +49,7 @@ export type RootStackParamList = {
   AssetImport: undefined;
   Scan: undefined;
   NewWorkOrder: { assetId?: string } | undefined;
+  InsightOrders: { title: string; filter: InsightFilter; dayCount: PeriodDayCount };
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -2,11 +2,14 @@ import { AssetDetailScreen } from "@/app/assets/AssetDetailScreen";
 import { AssetFormScreen } from "@/app/assets/AssetFormScreen";
 import { AssetImportScreen } from "@/app/assets/AssetImportScreen";
 import { ScanScreen } from "@/app/assets/ScanScreen";
+import { InsightOrdersScreen } from "@/app/insights/InsightOrdersScreen";
 import { ChangePasswordScreen } from "@/app/settings/ChangePasswordScreen";
 import { DeleteAccountScreen } from "@/app/settings/DeleteAccountScreen";
 import { EditNameScreen } from "@/app/settings/EditNameScreen";
 import { TwoFactorScreen } from "@/app/settings/TwoFactorScreen";
 import { SyncQueueScreen } from "@/app/tabs/SyncQueueScreen";
+import { ActivityEvidenceScreen } from "@/app/work-orders/ActivityEvidenceScreen";
+import { ActivityScreen } from "@/app/work-orders/ActivityScreen";
 import { DiagnosisScreen } from "@/app/work-orders/DiagnosisScreen";
 import { EvidenceScreen } from "@/app/work-orders/EvidenceScreen";
 import { NewWorkOrderScreen } from "@/app/work-orders/NewWorkOrderScreen";
@@ -34,6 +37,8 @@ export const workspaceScreens = (
     <Stack.Screen name="Evidence" component={EvidenceScreen} />
     <Stack.Screen name="Diagnosis" component={DiagnosisScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="Activity" component={ActivityScreen} />
+    <Stack.Screen name="ActivityEvidence" component={ActivityEvidenceScreen} />
     {/* The back swipe would take over a stroke that is drawn from left to right. */}
     <Stack.Group screenOptions={{ gestureEnabled: false }}>
       <Stack.Screen name="PhotoDrawing" component={PhotoDrawingScreen} />
@@ -45,6 +50,7 @@ export const workspaceScreens = (
       <Stack.Screen name="AssetForm" component={AssetFormScreen} />
       <Stack.Screen name="AssetImport" component={AssetImportScreen} />
       <Stack.Screen name="NewWorkOrder" component={NewWorkOrderScreen} />
+      <Stack.Screen name="InsightOrders" component={InsightOrdersScreen} />
     </Stack.Group>
   </>
 );

@@ -3,7 +3,14 @@ import { LIST, toList } from "@/services/database/sql";
 
 import { updateListing } from "./rebuildWorkOrders";
 
-const CHILD_TABLES = ["step_results", "evidence", "typed_inputs", "signatures", "close_attempts"];
+const CHILD_TABLES = [
+  "step_results",
+  "evidence",
+  "typed_inputs",
+  "signatures",
+  "close_attempts",
+  "activity_logs",
+];
 
 export async function setWorkOrdersRevoked(
   transaction: Transaction,
@@ -28,6 +35,14 @@ export async function deleteWorkOrders(
   await transaction.run(`DELETE FROM work_orders WHERE id IN ${LIST}`, [toList(woIds)]);
 }
 
+/** Deletes the assets that the server has not sent since a restore, unless a listed order uses one. */
+export function deleteForgottenAssets(transaction: Transaction): Promise<void> {
+  return transaction.run(
+    `DELETE FROM assets WHERE revision = 0 AND local_data IS NULL AND NOT EXISTS
+       (SELECT 1 FROM work_orders WHERE asset_id = assets.id AND is_listed = 1)`,
+  );
+}
+
 /**
  * Deletes the orders that the user has lost access to and that have nothing left to send. It runs
  * at start and not during a pull, because the user may be typing in such an order at that moment.
@@ -36,8 +51,10 @@ export async function purgeRevokedWorkOrders(transaction: Transaction): Promise<
   const rows = await transaction.getAll<{ id: string }>(
     "SELECT id FROM work_orders WHERE is_revoked = 1 AND is_listed = 0",
   );
+  if (rows.length === 0) return;
   await deleteWorkOrders(
     transaction,
     rows.map((row) => row.id),
   );
+  await deleteForgottenAssets(transaction);
 }

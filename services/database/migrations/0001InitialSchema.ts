@@ -56,6 +56,8 @@ export const INITIAL_SCHEMA = `
   CREATE TABLE templates (
     id TEXT PRIMARY KEY,
     org_id TEXT AS (data ->> 'orgId') STORED,
+    -- 0 for a version that the server has not sent since it was restored from a backup.
+    is_active INTEGER NOT NULL DEFAULT 1,
     template_id TEXT AS (data ->> 'id') STORED,
     version INTEGER AS (data ->> 'version') STORED,
     name TEXT AS (data ->> 'name') STORED,
@@ -100,9 +102,9 @@ export const INITIAL_SCHEMA = `
     closed_by TEXT AS (data ->> 'closedBy') STORED
   );
   CREATE INDEX work_orders_by_asset ON work_orders (asset_id, closed_at);
-  -- The trailing columns let the Panel filter and search without reading the rows.
-  CREATE INDEX work_orders_by_status
-    ON work_orders (org_id, is_listed, status, closed_at, assignee_uid, closed_by, number, asset_id);
+  -- The trailing columns let the Panel filter, and Insights aggregate, without reading the rows.
+  CREATE INDEX work_orders_by_status ON work_orders (org_id, is_listed, status, closed_at,
+    assignee_uid, closed_by, number, asset_id, root_cause_id, deadline, created_at);
   CREATE INDEX work_orders_by_rank
     ON work_orders (org_id, is_listed, status, panel_rank, deadline, number IS NULL, number, asset_id);
   CREATE INDEX active_work_orders_by_rank
@@ -164,6 +166,13 @@ export const INITIAL_SCHEMA = `
     content TEXT NOT NULL,
     was_pdf_shared INTEGER NOT NULL DEFAULT 0,
     refusal_message TEXT
+  );
+
+  -- The audit events of an order, as they were last downloaded.
+  CREATE TABLE activity_logs (
+    wo_id TEXT PRIMARY KEY,
+    downloaded_at TEXT NOT NULL,
+    events TEXT NOT NULL
   );
 
   CREATE TABLE queue_items (
