@@ -80,8 +80,9 @@ export function listLatestTemplates(reader: Reader, orgId: string): Promise<Chec
   return selectRecords(
     reader,
     `SELECT data FROM templates
-     WHERE org_id = ? AND version =
-       (SELECT max(version) FROM templates AS other WHERE other.template_id = templates.template_id)
+     WHERE org_id = ? AND version = (
+       SELECT max(version) FROM templates AS other
+       WHERE other.template_id = templates.template_id AND other.is_active = 1)
      ORDER BY lower(name)`,
     [orgId],
   );

@@ -12,10 +12,14 @@ import { saveReferenceRecords } from "@/services/database/referenceRecords";
 import { LIST, toList } from "@/services/database/sql";
 import { getSyncState, saveSyncPosition } from "@/services/database/syncStates";
 import { rebuildWorkOrders } from "@/services/workOrders/rebuildWorkOrders";
-import { setWorkOrdersRevoked } from "@/services/workOrders/revokedWorkOrders";
+import {
+  deleteForgottenAssets,
+  setWorkOrdersRevoked,
+} from "@/services/workOrders/revokedWorkOrders";
 import type { OrganizationContext } from "@/services/workspace";
 import { getDistinctValues } from "@/utils/collections";
 
+import { forgetServerData } from "./forgetServerData";
 import { saveServerTime } from "./serverClock";
 import { SYNC_REQUEST_TIMEOUT_MS } from "./syncErrors";
 
@@ -46,6 +50,7 @@ async function applyPage(
   { uid, orgId }: OrganizationContext,
   page: ChangesPage,
 ): Promise<void> {
+  if (page.isReset) await forgetServerData(transaction, orgId);
   await saveReferenceRecords(transaction, page);
   await saveServerRecords(transaction, ASSETS, page.assets);
   await saveServerRecords(transaction, WORK_ORDERS, page.workOrders);
@@ -56,6 +61,7 @@ async function applyPage(
   await setWorkOrdersRevoked(transaction, page.removedWorkOrderIds, true);
   await setWorkOrdersRevoked(transaction, visibleIds, false);
   await rebuildWorkOrders(transaction, uid, await listLocallyChangedOrderIds(transaction, page));
+  if (page.isReset) await deleteForgottenAssets(transaction);
   await saveSyncPosition(transaction, orgId, page);
 }
 

@@ -4,7 +4,7 @@ import type { Backend } from "@/test/support/backend";
 import { startRealBackend } from "@/test/support/realBackend";
 import { createScenarioOn } from "@/test/support/scenario";
 
-const SERVER_START_TIMEOUT_MS = 120_000;
+export const SERVER_START_TIMEOUT_MS = 120_000;
 
 export type CreateFixture = () => ReturnType<typeof createFixtureOn>;
 

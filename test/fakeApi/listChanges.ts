@@ -23,6 +23,7 @@ export function listChanges(
   return {
     cursor: String(organization.revision),
     hasMore: false,
+    isReset: false,
     serverTime: new Date(nowMs).toISOString(),
     snapshotProgress: since === null ? { isActiveWorkComplete: true, percent: 100 } : null,
     organization: organization.settings.listChangedSince(revision)[0] ?? null,
