@@ -33,6 +33,7 @@ export const LIGHT_COLORS = {
   /** Inputs at rest, neutral badges and pressed rows. */
   surfaceMuted: "#f3f4f6",
   hero: BRAND_COLORS.navy as string,
+  logo: BRAND_COLORS.navy as string,
   border: "#e5e7eb",
   borderStrong: "#d1d5db",
   disabled: "#e5e7eb",
@@ -66,6 +67,7 @@ export const DARK_COLORS: ThemeColors = {
   surface: "#15203d",
   surfaceMuted: "#1e2a4a",
   hero: "#1c2f63",
+  logo: "#2c4488",
   border: "#2a3658",
   borderStrong: "#3d4b73",
   disabled: "#2a3658",

@@ -46,7 +46,14 @@ export function ForgotPasswordScreen({
       title="Forgot your password?"
       subtitle="Enter your email, and we’ll send you a link to choose a new one."
       onBack={navigation.goBack}
-      footer={<Button label="I already have a code" variant="text" onPress={openCodeEntry} />}
+      footer={
+        <Button
+          label="I already have a code"
+          variant="plainText"
+          icon="keypad-outline"
+          onPress={openCodeEntry}
+        />
+      }
     >
       <EmailField form={form} name="email" />
       <FormError message={form.errorMessage} />

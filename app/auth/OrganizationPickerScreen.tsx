@@ -43,7 +43,7 @@ export function OrganizationPickerScreen({
       <Text variant="footnote" color="textMuted" align="center" style={styles.email}>
         {`Signed in as ${user.email}`}
       </Text>
-      <SignOutButton variant="text" />
+      <SignOutButton variant="plainText" icon="log-out-outline" />
     </>
   );
 

@@ -15,8 +15,7 @@ export function RequiredTwoFactorScreen(): ReactElement {
   const { content, footer } = useEnrollmentView();
   const [isSwitching, setIsSwitching] = useState(false);
 
-  const requirement =
-    "Your organization requires two-factor authentication. Set it up to continue.";
+  const requirement = "Your organization requires two-factor.";
   const keptWork = `Your work is kept: ${formatCount(pendingCount, "item")} will be sent afterward.`;
 
   return (

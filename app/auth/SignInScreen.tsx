@@ -55,7 +55,8 @@ export function SignInScreen({ navigation, route }: RootScreenProps<"SignIn">): 
         !isForInvitation && (
           <Button
             label="I have an invitation"
-            variant="text"
+            variant="plainText"
+            icon="mail-open-outline"
             onPress={() => navigation.navigate("Invitation")}
           />
         )

@@ -43,7 +43,8 @@ export function TwoFactorCodeScreen({
       footer={
         <Button
           label={isUsingRecoveryCode ? "Use the authenticator app" : "Use a recovery code"}
-          variant="text"
+          variant="plainText"
+          icon="swap-horizontal"
           onPress={() => setIsUsingRecoveryCode(!isUsingRecoveryCode)}
         />
       }

@@ -23,7 +23,6 @@ import { ROLE_LABELS } from "@/constants/labels";
 import { SPACING } from "@/constants/theme";
 import { useSignedInState, useWorkspace } from "@/hooks/useSession";
 import { getSelectedMembership } from "@/services/auth/account";
-import { joinDetails } from "@/utils/formatText";
 
 export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): ReactElement {
   const account = useSignedInState();
@@ -40,7 +39,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
             <Text variant="title" color="onHero">
               {user.displayName}
             </Text>
-            <Text variant="footnote" color="onHeroMuted">
+            <Text variant="footnote" color="onHeroMuted" numberOfLines={1} ellipsizeMode="middle">
               {user.email}
             </Text>
           </View>
@@ -89,7 +88,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
         onPress={() => navigation.navigate("DeleteAccount")}
       />
       <Text variant="caption" color="textMuted" align="center">
-        {joinDetails("Torquemark", Constants.expoConfig?.version)}
+        Torquemark {Constants.expoConfig?.version}
       </Text>
       <OrganizationSheet isVisible={isSwitching} onClose={() => setIsSwitching(false)} />
     </SignedInScreen>

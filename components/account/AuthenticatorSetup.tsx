@@ -5,7 +5,7 @@ import QRCode from "react-native-qrcode-svg";
 import { Button, IconButton, Row, Text, useColors } from "@/components/ui";
 import { RADII, SPACING } from "@/constants/theme";
 
-const QR_CODE_SIZE = 148;
+const QR_CODE_SIZE = 136;
 
 interface AuthenticatorSetupProps {
   otpauthUri: string;
@@ -33,7 +33,7 @@ export function AuthenticatorSetup({
         onPress={onOpenAuthenticator}
       />
       <Text variant="footnote" color="textMuted" align="center">
-        Or scan the code with another device, or copy the setup key.
+        Or scan this with another device.
       </Text>
       <View
         accessible
@@ -44,6 +44,7 @@ export function AuthenticatorSetup({
         <QRCode
           value={otpauthUri}
           size={QR_CODE_SIZE}
+          ecl="L"
           color={colors.ink}
           backgroundColor={colors.paper}
         />
@@ -72,7 +73,7 @@ export function AuthenticatorSetup({
 const styles = StyleSheet.create({
   qrFrame: {
     alignSelf: "center",
-    padding: SPACING.lg,
+    padding: SPACING.md,
     borderRadius: RADII.control,
     borderWidth: 1,
   },

@@ -16,6 +16,8 @@ const PALETTES = {
   danger: { fill: "dangerSolid", border: "dangerSolid", content: "onSolid" },
   apple: { fill: "appleButton", border: "appleButton", content: "onAppleButton" },
   text: { fill: "transparent", border: "transparent", content: "primaryText" },
+  /** For the sign-in backdrop, on which `primaryText` lacks contrast. */
+  plainText: { fill: "transparent", border: "transparent", content: "text" },
   dangerText: { fill: "transparent", border: "transparent", content: "danger" },
 } as const satisfies Record<string, Record<"fill" | "border" | "content", ColorName>>;
 

@@ -1,18 +1,16 @@
 import type { ReactElement } from "react";
-import { useColorScheme } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { useColors } from "./useColors";
 
 export function Logo({ size }: { size: number }): ReactElement {
   const colors = useColors();
-  const hexagonColor = useColorScheme() === "dark" ? colors.borderStrong : colors.hero;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
       <Path
         d="M32 5 55.4 18.5v27L32 59 8.6 45.5v-27z"
-        fill={colors.hero}
-        stroke={hexagonColor}
+        fill={colors.logo}
+        stroke={colors.logo}
         strokeWidth={6}
         strokeLinejoin="round"
       />
