@@ -37,7 +37,7 @@ function waitUntilWriteIsBlocked() {
         `select from pg_stat_activity
         where datname = '${server.databaseName}' and wait_event_type = 'Lock'`,
       );
-      return rowCount === 1;
+      return rowCount > 0;
     },
     { timeout: 10_000 },
   );
@@ -49,13 +49,13 @@ async function startSecondInstance() {
 }
 
 it("answers 503 while the database is down, and recovers", async () => {
-  const { technician } = await createScenario(server);
+  const { manager } = await createScenario(server);
   await setDatabaseAvailability(false);
   await terminateConnections();
 
-  const responses = [await server.request("GET", "/health"), await technician.get("/changes")];
+  const responses = [await server.request("GET", "/health"), await manager.get("/changes")];
   await setDatabaseAvailability(true);
-  responses.push(await technician.get("/changes"));
+  responses.push(await manager.get("/changes"));
 
   expect(responses.map(({ status }) => status)).toEqual([503, 503, 200]);
 });
@@ -70,6 +70,23 @@ it("answers 503 when the connection is lost during a write", async () => {
   await terminateConnections("wait_event_type = 'Lock'");
 
   expect(await response).toMatchObject({ status: 503, body: { code: "unavailable" } });
+});
+
+it("serves other organizations while the writes of one wait for its lock", async () => {
+  const blocked = await createScenario(server);
+  const other = await createScenario(server);
+  const releaseLock = await holdWriteLock(blocked.orgId);
+  const blockedWrites = Array.from(
+    { length: server.dependencies.config.DATABASE_POOL_SIZE * 2 },
+    () => blocked.technician.putStepResult(blocked.woId, "measure", {}),
+  );
+  await waitUntilWriteIsBlocked();
+
+  const response = await other.technician.putStepResult(other.woId, "measure", {});
+  releaseLock();
+  await Promise.all(blockedWrites);
+
+  expect(response.status).toBe(200);
 });
 
 it("finishes a running write before it stops", async () => {

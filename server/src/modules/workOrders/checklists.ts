@@ -56,6 +56,7 @@ async function loadChecklist(
     .from(templateVersions)
     .where(
       and(
+        eq(templateVersions.orgId, orgId),
         eq(templateVersions.id, reference.templateId),
         eq(templateVersions.version, reference.templateVersion),
       ),
