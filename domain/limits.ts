@@ -13,12 +13,17 @@ export const LIMITS = {
   /** 100 texts of 10,000 characters of 3 or 4 UTF-8 bytes still fit in one JSON body. */
   stepFieldCount: 100,
   stepEvidenceSlotCount: 20,
+  choiceOptionCount: 100,
+  /** The most photos or videos that one slot can require. */
+  evidenceMinCount: 100,
   textLength: 10_000,
   nameLength: 200,
   codeLength: 500,
   passwordMinLength: 10,
   passwordMaxLength: 200,
   videoDurationMs: 60_000,
+  /** A camera that stops at `videoDurationMs` reports slightly more. */
+  reportedVideoDurationMs: 61_500,
   markCount: 200,
   strokeCount: 200,
   strokePointCount: 500,

@@ -9,9 +9,6 @@ import { prepareFile, type PreparedFile } from "./mediaFiles";
 const PHOTO_SCALE = { maxDimension: 1920, quality: 0.7 };
 const POSTER_SCALE = { maxDimension: 1000, quality: 0.7 };
 
-/** A camera that stops at the limit reports slightly more. */
-const DURATION_TOLERANCE_MS = 1_500;
-
 export interface PreparedCapture {
   mediaType: MediaType;
   file: PreparedFile;
@@ -22,7 +19,7 @@ export interface PreparedCapture {
 }
 
 function assertAllowedDuration(durationMs: number | null): void {
-  if (durationMs === null || durationMs <= LIMITS.videoDurationMs + DURATION_TOLERANCE_MS) return;
+  if (durationMs === null || durationMs <= LIMITS.reportedVideoDurationMs) return;
   throw new UserError(
     `This video is ${Math.round(durationMs / 1000)} s long. ` +
       `Record a clip of at most ${LIMITS.videoDurationMs / 1000} s.`,

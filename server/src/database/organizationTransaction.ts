@@ -26,7 +26,7 @@ export interface OrganizationAccess {
 }
 
 export interface OrganizationActor extends Actor {
-  /** Groups that the member has left. Work done offline for them is still accepted. */
+  /** Groups that the member has left, whose orders may still be on a device. */
   formerGroupIds: readonly string[];
   /** True when the member is or was a manager, and so may hold any order on a device. */
   hasManaged: boolean;

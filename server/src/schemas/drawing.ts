@@ -3,7 +3,7 @@ import { z } from "@hono/zod-openapi";
 import { MARK_TOOLS, SIGNER_ROLES, type Mark } from "@domain/drawing";
 import { LIMITS } from "@domain/limits";
 
-import { nameSchema, timestampSchema } from "./primitives";
+import { nameSchema, reportAsOneIssue, timestampSchema } from "./primitives";
 
 const pointSchema = z.array(z.number().min(0).max(1)).length(2);
 const strokeSchema = z.array(pointSchema).min(1).max(LIMITS.strokePointCount);
@@ -16,7 +16,10 @@ export const signatureSchema = z
   .object({
     role: z.enum(SIGNER_ROLES),
     name: nameSchema,
-    strokes: z.array(strokeSchema).min(1).max(LIMITS.strokeCount),
+    strokes: reportAsOneIssue(
+      z.array(strokeSchema).min(1).max(LIMITS.strokeCount),
+      `must be 1 to ${LIMITS.strokeCount} strokes of at most ${LIMITS.strokePointCount} points each`,
+    ),
     signedAt: timestampSchema,
   })
   .openapi("Signature");

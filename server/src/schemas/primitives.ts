@@ -50,6 +50,20 @@ export const mediaPathSchema = z
   .string()
   .refine((path) => parseMediaPath(path) !== null, "must be a remotePath returned by POST /media");
 
+/**
+ * For a list inside other lists. Zod reports each invalid element, and building the millions of
+ * issues that one body can hold blocks the event loop for many seconds.
+ */
+export function reportAsOneIssue<Schema extends z.ZodType>(
+  schema: Schema,
+  message: string,
+): z.ZodType<z.output<Schema>> {
+  return z.preprocess((value, context) => {
+    if (!z.validate(schema, value)) context.addIssue(message);
+    return value;
+  }, schema);
+}
+
 export const revisionSchema = z.int().openapi({
   description:
     "The organization's change counter at the record's last change. It only grows, until a page has `isReset`.",

@@ -3,7 +3,14 @@ import { z } from "@hono/zod-openapi";
 import { FIELD_TYPES, MEDIA_TYPES, type TemplateStep } from "@domain/checklist";
 import { LIMITS } from "@domain/limits";
 
-import { checklistItemIdSchema, codeSchema, idSchema, nameSchema, textSchema } from "./primitives";
+import {
+  checklistItemIdSchema,
+  codeSchema,
+  idSchema,
+  nameSchema,
+  reportAsOneIssue,
+  textSchema,
+} from "./primitives";
 
 export const mediaTypeSchema = z.enum(MEDIA_TYPES);
 
@@ -18,7 +25,10 @@ const fieldDefSchema = z
     max: z.number().optional(),
     passMin: z.number().optional(),
     passMax: z.number().optional(),
-    options: z.array(nameSchema).max(100).optional(),
+    options: reportAsOneIssue(
+      z.array(nameSchema).max(LIMITS.choiceOptionCount),
+      `must be at most ${LIMITS.choiceOptionCount} texts of 1 to ${LIMITS.nameLength} characters`,
+    ).optional(),
     passCheck: z.boolean().optional(),
   })
   .openapi("FieldDef");
@@ -28,7 +38,7 @@ const evidenceDefSchema = z
     id: checklistItemIdSchema,
     mediaType: mediaTypeSchema,
     hint: codeSchema,
-    minCount: z.int().min(0).max(100),
+    minCount: z.int().min(0).max(LIMITS.evidenceMinCount),
   })
   .openapi("EvidenceDef");
 
@@ -54,7 +64,11 @@ export const templateSchema = z
   .openapi("ChecklistTemplate", { description: "One immutable version of a checklist." });
 
 export const templateWriteSchema = z
-  .object({ name: nameSchema, steps: z.array(templateStepSchema) })
+  .object({
+    name: nameSchema,
+    // An array without a maximum has every element validated, however many there are.
+    steps: z.array(templateStepSchema).max(LIMITS.checklistStepCount),
+  })
   .openapi("ChecklistTemplateWrite", {
     description: `The whole checklist, with 1 to ${LIMITS.checklistStepCount} steps.`,
   });

@@ -1,6 +1,8 @@
-import { buildOpenApiDocument } from "../../src/routes";
+import { readFileSync } from "node:fs";
 
-export const openApiDocument = JSON.parse(JSON.stringify(buildOpenApiDocument()));
+export const openApiDocument = JSON.parse(
+  readFileSync(new URL("../../openapi.json", import.meta.url), "utf8"),
+);
 
 /** Every documented route. `name` reads like `GET /orgs/{org}`. */
 export const operations = Object.keys(openApiDocument.paths).flatMap((path) =>

@@ -1,10 +1,12 @@
+import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 
 import { ROLES } from "@domain/permissions";
 
 import { runOperatorWrite } from "../../src/database/organizationTransaction";
+import { sessions } from "../../src/database/schema/credentials";
 import { organizations } from "../../src/database/schema/organizations";
-import { routes } from "../../src/routes";
+import { insertMember } from "../support/builders";
 import { updateMember } from "../support/syncClient";
 import { operations } from "./openApiOperations";
 import { callRoute, createRouteFixture, createRouteServer } from "./routeFixture";
@@ -27,33 +29,44 @@ await runOperatorWrite(server.dependencies, withTotpRequired.orgId, ({ db }) =>
   db.update(organizations).set({ requireTotp: true }),
 );
 
+const endedSignIn = { uid: own.admin.uid, sessionId: await server.insertSession(own.admin.uid) };
+await server.db.delete(sessions).where(eq(sessions.id, endedSignIn.sessionId));
+const unassignedTechnician = await insertMember(server, own.orgId);
+
 const FORBIDDEN = { status: 403, code: "forbidden" };
 const UNAUTHORIZED = { status: 401, code: "unauthorized" };
 
 const operationNames = operations.map(({ name }) => name).sort();
 
 it("has an access rule for every documented route", () => {
-  const ruleNames = [...PUBLIC_ROUTES, ...ACCOUNT_ROUTES, ...Object.keys(ORGANIZATION_ROUTES)];
+  const ruleNames = [
+    ...PUBLIC_ROUTES,
+    ...Object.keys(ACCOUNT_ROUTES),
+    ...Object.keys(ORGANIZATION_ROUTES),
+  ];
 
   expect(ruleNames.sort()).toEqual(operationNames);
 });
 
 it("documents every route that it serves", () => {
-  const servedNames = routes.routes
-    .filter(({ method }) => method !== "ALL")
+  const servedNames = server.app.routes
+    .filter(({ method, path }) => !(method === "ALL" && path === "/*") && path !== "/openapi.json")
     .map(({ method, path }) => `${method} ${path.replace(/:(\w+)/g, "{$1}")}`);
 
   expect([...new Set(servedNames)].sort()).toEqual(operationNames);
 });
 
-describe.each(operations.filter(({ name }) => ACCOUNT_ROUTES.includes(name)))(
-  "$name",
-  (operation) => {
-    it("refuses a signed-out caller", async () => {
-      expect(await callRoute(server, operation, {})).toEqual(UNAUTHORIZED);
-    });
-  },
-);
+describe.each(operations.filter(({ name }) => name in ACCOUNT_ROUTES))("$name", (operation) => {
+  const request = buildValidRequest(operation.name, own);
+
+  it("refuses a signed-out caller", async () => {
+    expect(await callRoute(server, operation, request)).toEqual(UNAUTHORIZED);
+  });
+
+  it("refuses the access token of an ended sign-in", async () => {
+    expect(await callRoute(server, operation, request, endedSignIn)).toEqual(UNAUTHORIZED);
+  });
+});
 
 describe.each(operations.filter(({ name }) => name in ORGANIZATION_ROUTES))(
   "$name",
@@ -79,6 +92,16 @@ describe.each(operations.filter(({ name }) => name in ORGANIZATION_ROUTES))(
     it("refuses a signed-out caller", async () => {
       expect(await call(own)).toEqual(UNAUTHORIZED);
     });
+
+    it("refuses the access token of an ended sign-in", async () => {
+      expect(await call(own, endedSignIn)).toEqual(UNAUTHORIZED);
+    });
+
+    if (lowestRole === "technician" && /\{(id|woId)\}/.test(operation.path)) {
+      it("forbids a technician who does not have the order", async () => {
+        expect(await call(own, unassignedTechnician)).toEqual(FORBIDDEN);
+      });
+    }
 
     it("forbids the admin of another organization", async () => {
       expect(await call(own, other.admin)).toEqual(FORBIDDEN);

@@ -1,3 +1,6 @@
+import { expect } from "vitest";
+
+import { createFakeIdentityProvider } from "../accounts/support/fakeIdentityProvider";
 import { insertInvitation } from "../accounts/support/invitations";
 import { insertSharedOrder } from "../sharing/sharedOrders";
 import {
@@ -17,10 +20,16 @@ export interface RouteRequest {
   body?: unknown;
 }
 
+const identityProvider = await createFakeIdentityProvider();
+
 export async function createRouteServer() {
+  const { settings } = identityProvider;
   return createTestServer({
     environment: { MEDIA_DIRECTORY: await createTemporaryDirectory() },
-    overrides: { mailer: { send: async () => {} } },
+    overrides: {
+      mailer: { send: async () => {} },
+      identityProviders: { apple: settings, google: settings, appleGrants: null },
+    },
   });
 }
 
@@ -33,6 +42,10 @@ export async function createRouteFixture(server: TestServer) {
   return {
     ...team,
     photo,
+    credentials: {
+      apple: await identityProvider.createCredential("apple"),
+      google: await identityProvider.createCredential("google"),
+    },
     photoPath: await uploadFile(server, team.technician, photo),
     colleague: await insertMember(server, team.orgId, { uid: enrolledUser.uid }),
     group: await insertGroup(server, team.orgId),
@@ -45,17 +58,21 @@ export async function createRouteFixture(server: TestServer) {
 
 export type RouteFixture = Awaited<ReturnType<typeof createRouteFixture>>;
 
-function buildUrl(operation: Operation, values: Record<string, unknown>) {
-  const path = operation.path.replace(/\{(\w+)\}/g, (_, name) =>
-    encodeURIComponent(String(values[name]).toWellFormed()),
-  );
-  const queryEntries = operation.parameters
-    .filter((parameter) => parameter.in === "query" && values[parameter.name] !== undefined)
-    .map(({ name }) => [name, String(values[name])]);
-  return `${path}?${new URLSearchParams(queryEntries)}`;
+/** `encodeURIComponent` throws on an unpaired surrogate, which a client can send as three bytes. */
+function encodeValue(value: unknown) {
+  const parts = String(value).split(/\p{Surrogate}/u);
+  return parts.map(encodeURIComponent).join("%ED%A0%80");
 }
 
-/** Returns the status and, for an error, its code. */
+function buildUrl(operation: Operation, values: Record<string, unknown>) {
+  const path = operation.path.replace(/\{(\w+)\}/g, (_, name) => encodeValue(values[name]));
+  const queryEntries = operation.parameters
+    .filter((parameter) => parameter.in === "query" && values[parameter.name] !== undefined)
+    .map(({ name }) => `${name}=${encodeValue(values[name])}`);
+  return `${path}?${queryEntries.join("&")}`;
+}
+
+/** Returns the status and, for an error, its code. Fails on an error without a code and message. */
 export async function callRoute(
   server: TestServer,
   operation: Operation,
@@ -73,8 +90,12 @@ export async function callRoute(
   });
 
   if (!response.ok && response.headers.get("content-type")?.includes("json")) {
-    return { status: response.status, code: (await response.json()).code };
+    const error = await response.json();
+    expect(error).toMatchObject({ code: expect.any(String), message: expect.any(String) });
+    return { status: response.status, code: error.code };
   }
+  // Only the routes that people open in a browser answer an error with a page.
+  if (!response.ok) expect(operation.path).toMatch(/^\/(r|link)\//);
   // The event stream never ends by itself.
   await response.body?.cancel();
   return { status: response.status };

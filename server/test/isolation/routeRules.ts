@@ -30,19 +30,24 @@ export const PUBLIC_ROUTES = [
   "GET /r/{token}/media/{fileName}",
 ];
 
+const withBody = (body: object) => () => ({ body });
+const withCredential = (provider: "apple" | "google") => (fixture: RouteFixture) => ({
+  body: fixture.credentials[provider],
+});
+
 /** Routes that act only on the caller's own account. */
-export const ACCOUNT_ROUTES = [
-  "POST /auth/totp/enroll",
-  "POST /auth/totp/confirm",
-  "POST /auth/totp/remove",
-  "POST /me/identities/apple",
-  "POST /me/identities/google",
-  "POST /me/password",
-  "GET /me",
-  "PATCH /me",
-  "GET /me/memberships",
-  "POST /me/delete",
-];
+export const ACCOUNT_ROUTES: Record<string, (fixture: RouteFixture) => RouteRequest> = {
+  "POST /auth/totp/enroll": withBody({}),
+  "POST /auth/totp/confirm": withBody({ code: "123456" }),
+  "POST /auth/totp/remove": withBody({ code: "123456" }),
+  "POST /me/identities/apple": withCredential("apple"),
+  "POST /me/identities/google": withCredential("google"),
+  "POST /me/password": withBody({ currentPassword: randomUUID(), newPassword: randomUUID() }),
+  "GET /me": () => ({}),
+  "PATCH /me": withBody({ displayName: "Renamed User" }),
+  "GET /me/memberships": () => ({}),
+  "POST /me/delete": withBody({}),
+};
 
 type OrganizationRule = [
   lowestRole: Role,
@@ -152,6 +157,6 @@ export const ORGANIZATION_ROUTES: Record<string, OrganizationRule> = {
 
 /** Returns the route's valid request on the records of `fixture`, under the path of `orgId`. */
 export function buildValidRequest(routeName: string, fixture: RouteFixture, orgId = fixture.orgId) {
-  const request = ORGANIZATION_ROUTES[routeName]?.[1](fixture);
+  const request = (ORGANIZATION_ROUTES[routeName]?.[1] ?? ACCOUNT_ROUTES[routeName])?.(fixture);
   return { ...request, parameters: { org: orgId, ...request?.parameters } };
 }

@@ -2,7 +2,13 @@ import fc from "fast-check";
 
 import { openApiDocument } from "./openApiOperations";
 
-const UNUSUAL_TEXTS = [
+/** The default seed is fixed, so that `npm test` sends the same requests each time. */
+export const RUN_PARAMETERS = {
+  numRuns: Number(process.env.GENERATED_REQUEST_COUNT ?? 40),
+  seed: Number(process.env.GENERATED_REQUEST_SEED ?? 1),
+};
+
+export const UNUSUAL_TEXTS = [
   "",
   " ",
   "\0",
@@ -19,6 +25,9 @@ const UNUSUAL_TEXTS = [
 const UNUSUAL_NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 53, -1e308, 5e-324];
 const UNUSUAL_TIMES = [
   "0000-01-01T00:00:00Z",
+  "0000-01-01T00:00:00+23:59",
+  "1969-12-31T23:59:59-23:59",
+  "3000-01-01T00:00:00+23:59",
   "1970-01-01T00:00:00Z",
   "2999-12-31T23:59:59.999999Z",
   "9999-12-31T23:59:59-23:59",
@@ -27,7 +36,7 @@ const UNUSUAL_TIMES = [
 
 /** A value of any type, to substitute for a valid one. */
 export const invalidValueArbitrary = fc.oneof(
-  fc.constantFrom(...UNUSUAL_TEXTS, ...UNUSUAL_NUMBERS, null, undefined),
+  fc.constantFrom(...UNUSUAL_TEXTS, ...UNUSUAL_NUMBERS, ...UNUSUAL_TIMES, null, undefined),
   fc.jsonValue({ maxDepth: 2 }),
 );
 

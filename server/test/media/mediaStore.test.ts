@@ -3,17 +3,13 @@ import { mkdir, readdir, utimes, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
 
-import {
-  CreateBucketCommand,
-  BucketAlreadyExists,
-  BucketAlreadyOwnedByYou,
-} from "@aws-sdk/client-s3";
 import { beforeAll, describe, expect, it } from "vitest";
 
 import { createDirectoryMediaStore } from "../../src/modules/media/directoryMediaStore";
 import type { MediaStore } from "../../src/modules/media/mediaStore";
-import { createS3Client, createS3MediaStore } from "../../src/modules/media/s3MediaStore";
+import { createS3MediaStore } from "../../src/modules/media/s3MediaStore";
 import { createTemporaryDirectory } from "../support/mediaFiles";
+import { createBucket, isS3Available, S3_SETTINGS } from "../support/s3";
 
 function createKey() {
   return `${randomUUID()}/file.jpg`;
@@ -102,29 +98,8 @@ describe("directory media store", async () => {
   });
 });
 
-const endpoint = process.env.TEST_S3_ENDPOINT;
-if (!endpoint) console.warn("Skipping the S3 media store tests: TEST_S3_ENDPOINT is not set.");
+describe.runIf(isS3Available("the S3 media store tests"))("S3 media store", () => {
+  beforeAll(createBucket);
 
-describe.runIf(endpoint)("S3 media store", () => {
-  const settings = {
-    endpoint,
-    bucket: "torquemark-test",
-    region: "us-east-1",
-    credentials: {
-      accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID || "torquemark",
-      secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY || "torquemark-test",
-    },
-  };
-
-  beforeAll(async () => {
-    try {
-      await createS3Client(settings).send(new CreateBucketCommand({ Bucket: settings.bucket }));
-    } catch (error) {
-      const exists =
-        error instanceof BucketAlreadyExists || error instanceof BucketAlreadyOwnedByYou;
-      if (!exists) throw error;
-    }
-  });
-
-  defineContract(createS3MediaStore(settings));
+  defineContract(createS3MediaStore(S3_SETTINGS));
 });

@@ -11,6 +11,8 @@ import { createTemporaryDatabase } from "./postgres";
 interface TestServerOptions {
   environment?: Record<string, string>;
   overrides?: Partial<Dependencies>;
+  /** A migrated database to use in place of a new one on the `DATABASE_URL` server. */
+  database?: Awaited<ReturnType<typeof createTemporaryDatabase>>;
 }
 
 interface RequestOptions {
@@ -34,13 +36,16 @@ export function buildEnvironment(databaseUrl: string) {
 }
 
 /** Call once, at the top level of a test file. The file gets its own database. */
-export async function createTestServer({ environment, overrides }: TestServerOptions = {}) {
-  const database = await createTemporaryDatabase(`template ${inject("templateDatabaseName")}`);
+export async function createTestServer(options: TestServerOptions = {}) {
+  const database =
+    options.database ??
+    (await createTemporaryDatabase(`template ${inject("templateDatabaseName")}`));
+  const environment = { ...buildEnvironment(database.url), ...options.environment };
   let clockOffsetMs = 0;
-  const dependencies = createDependencies(
-    parseConfig({ ...buildEnvironment(database.url), ...environment }),
-    { clock: () => new Date(Date.now() + clockOffsetMs), ...overrides },
-  );
+  const dependencies = createDependencies(parseConfig(environment), {
+    clock: () => new Date(Date.now() + clockOffsetMs),
+    ...options.overrides,
+  });
   const app = createApp(dependencies);
 
   afterEach(() => {
@@ -93,6 +98,7 @@ export async function createTestServer({ environment, overrides }: TestServerOpt
   return {
     app,
     dependencies,
+    environment,
     databaseName: database.name,
     /** Connects as the owner, which bypasses row-level security. */
     db: drizzle({ client: dependencies.pool, casing: "snake_case" }),

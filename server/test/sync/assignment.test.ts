@@ -100,3 +100,23 @@ it("accepts the work of a member who has left the group", async () => {
 
   expect(response.status).toBe(200);
 });
+
+it("forbids a member to write to an order that the group got after they left it", async () => {
+  const { manager, first } = await createGroupScenario();
+  await updateMember(server, first, { groupIds: [] });
+  const { id } = await manager.createWorkOrder({ assigneeUid: null, groupId: first.groupIds[0] });
+
+  const response = await first.putStepResult(id, "measure", { voltage: 24 });
+
+  expect(response.status).toBe(403);
+});
+
+it("keeps the work of a member who left the group after its order closed", async () => {
+  const { first, second, woId } = await createGroupScenario();
+  await second.closeWorkOrder(woId);
+  await updateMember(server, first, { groupIds: [] });
+
+  const response = await first.putStepResult(woId, "measure", { voltage: 25 });
+
+  expect(response.body.code).toBe("order_closed");
+});

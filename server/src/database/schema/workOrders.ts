@@ -63,7 +63,7 @@ export const workOrders = pgTable(
     fieldUpdatedAt: json().$type<Record<string, string>>().notNull().default({}),
     /** True when the assignee got the order by starting it, and not from a manager. */
     isClaimed: boolean().notNull().default(false),
-    /** Everyone who is or was the assignee. They may write until the order closes. */
+    /** Each assignee so far, and each member who left its group. They may write until it closes. */
     pastAssigneeUids: uuid()
       .array()
       .notNull()

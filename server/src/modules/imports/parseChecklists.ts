@@ -25,7 +25,6 @@ export const CHECKLIST_FORMAT: TableFormat<ChecklistColumn> = {
   requiredColumns: ["step", "type", "label"],
 };
 
-const MAX_MIN_COUNT = 100;
 const NUMBER_COLUMNS = ["unit", "min", "max", "pass_min", "pass_max"] as const;
 
 const COLUMN_BY_PROPERTY: Partial<Record<keyof FieldDef, ChecklistColumn>> = {
@@ -53,8 +52,11 @@ function rejectUnusedValues(row: ChecklistRow, type: ChecklistRowType): void {
 function parseEvidence(row: ChecklistRow, id: string, mediaType: MediaType): EvidenceDef {
   const isRequired = row.readBoolean("required");
   const minCount = row.readNumber("min_count") ?? (isRequired === false ? 0 : 1);
-  if (!Number.isInteger(minCount) || minCount < 0 || minCount > MAX_MIN_COUNT) {
-    row.addError("min_count", `${minCount} is not a whole number from 0 to ${MAX_MIN_COUNT}.`);
+  if (!Number.isInteger(minCount) || minCount < 0 || minCount > LIMITS.evidenceMinCount) {
+    row.addError(
+      "min_count",
+      `${minCount} is not a whole number from 0 to ${LIMITS.evidenceMinCount}.`,
+    );
   } else if (isRequired !== undefined && isRequired !== minCount > 0) {
     row.addError(
       "required",

@@ -7,7 +7,6 @@ import { getNameKey, normalizeCellText } from "../spreadsheets/sheet";
 
 /** Separates a choice's options in a spreadsheet cell, so no option may contain it. */
 export const OPTION_SEPARATOR = "|";
-const MAX_OPTION_COUNT = 100;
 
 export interface ChecklistProblem {
   /** Absent for a problem of the whole checklist. */
@@ -76,7 +75,8 @@ function getOptionsMessage(options: readonly string[]): string | undefined {
   const [duplicate] = findDuplicates(options, normalizeCellText);
   if (options.length < 2)
     return `A choice needs at least two options, such as Good${OPTION_SEPARATOR}Worn.`;
-  if (options.length > MAX_OPTION_COUNT) return `A choice has at most ${MAX_OPTION_COUNT} options.`;
+  if (options.length > LIMITS.choiceOptionCount)
+    return `A choice has at most ${LIMITS.choiceOptionCount} options.`;
   if (duplicate !== undefined) return `The option "${duplicate}" is listed twice.`;
   if (options.some((option) => option.includes(OPTION_SEPARATOR))) {
     return `An option cannot contain "${OPTION_SEPARATOR}".`;

@@ -30,9 +30,10 @@ export async function requireVisibleWorkOrder(
 /** Past assignments count, so that work done offline survives a reassignment or a group change. */
 function canWrite(actor: OrganizationActor, row: WorkOrderRow): boolean {
   if (canManage(actor.role) || row.pastAssigneeUids.includes(actor.uid)) return true;
-  return row.pastGroupIds.some(
-    (groupId) => actor.groupIds.includes(groupId) || actor.formerGroupIds.includes(groupId),
-  );
+  // Leaving a group adds the member to `pastAssigneeUids` of its active orders only.
+  const groupIds =
+    row.status === "completed" ? [...actor.groupIds, ...actor.formerGroupIds] : actor.groupIds;
+  return row.pastGroupIds.some((groupId) => groupIds.includes(groupId));
 }
 
 export function requireWritableWorkOrder(batch: WriteBatch, id: string): WorkOrderState {
