@@ -14,6 +14,7 @@ const STYLES = `
   * { box-sizing: border-box; margin: 0; }
   body {
     font: 9pt/12pt Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif;
+    font-variant-ligatures: none;
     color: ${BRAND_COLORS.navy};
   }
   .page { display: flex; flex-wrap: wrap; gap: 8pt 2%; break-inside: avoid; }

@@ -5,11 +5,15 @@ import { toCssString, type Html } from "./html";
 
 const FONT_FAMILY = `Inter, -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif`;
 
+// An alternate glyph has no character in the PDF's text, so a copied "-18.5" would lose its sign.
+const PLAIN_GLYPHS = "font-variant-ligatures: none;";
+
 // WebKit and old Android WebViews paginate flex and grid layouts badly, so the layout uses tables.
 const BODY_RULES = `
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   html { -webkit-text-size-adjust: 100%; }
-  body { margin: 0; font: 10.5pt/1.35 ${FONT_FAMILY}; color: ${COLORS.text}; word-wrap: break-word; }
+  body { margin: 0; font: 10.5pt/1.35 ${FONT_FAMILY}; color: ${COLORS.text}; word-wrap: break-word;
+    ${PLAIN_GLYPHS} }
   h1, h2, p { margin: 0; }
   h1 { font-size: 21pt; line-height: 1.25; }
   h2 { font-size: 13.5pt; }
@@ -76,7 +80,8 @@ const BODY_RULES = `
 `;
 
 const FOOTER_DECLARATIONS = `margin-top: 8pt; padding-top: 5pt; vertical-align: top;
-  border-top: 0.75pt solid ${COLORS.border}; font: 8pt ${FONT_FAMILY}; color: ${COLORS.textMuted};`;
+  border-top: 0.75pt solid ${COLORS.border}; font: 8pt ${FONT_FAMILY}; color: ${COLORS.textMuted};
+  ${PLAIN_GLYPHS}`;
 
 /** The footer has its own `@page` rule, which a print view without margin boxes ignores. */
 export function renderStyles(footerText: string): Html {
