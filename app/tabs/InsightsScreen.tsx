@@ -36,7 +36,7 @@ export function InsightsScreen({ navigation }: TabScreenProps<"Insights">): Reac
       return (
         <EmptyState
           icon="stats-chart-outline"
-          title={`No orders closed in the last ${dayCount} days`}
+          title={`No orders closed in ${dayCount} days`}
           message="Causes, repeat failures and the on-time rate appear here as your team closes orders."
           action={
             dayCount < 365 ? { label: "Show 365 days", onPress: () => setDayCount(365) } : undefined

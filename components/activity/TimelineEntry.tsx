@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card, IconHolder, Row, Text, useColors } from "@/components/ui";
-import { SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import type { ActivityEntry } from "@/services/activity/activityEntry";
 
 import { formatEntryTime, KIND_APPEARANCE, UNAPPLIED_APPEARANCE } from "./activityLabels";
@@ -10,7 +10,7 @@ import { EvidencePreview } from "./EvidencePreview";
 import { OutcomeLabel } from "./OutcomeLabel";
 import { ValueChangeRow } from "./ValueChangeRow";
 
-const MARKER_SIZE = 32;
+const MARKER_SIZE = 30;
 const MARKER_OFFSET = 10;
 
 interface TimelineEntryProps {
@@ -37,12 +37,14 @@ export function TimelineEntry({
     <View testID="activity-entry" style={styles.entry}>
       <View style={styles.rail}>
         <View style={[styles.lineAbove, !isFirstOfDay && line]} />
-        <IconHolder
-          icon={icon}
-          size={MARKER_SIZE}
-          tone={outcome === "applied" ? tone : UNAPPLIED_APPEARANCE[outcome].tone}
-          isSolid={outcome !== "applied" || entry.kind === "close"}
-        />
+        <View style={[styles.marker, { borderColor: colors.surface }]}>
+          <IconHolder
+            icon={icon}
+            size={MARKER_SIZE}
+            tone={outcome === "applied" ? tone : UNAPPLIED_APPEARANCE[outcome].tone}
+            isSolid={outcome !== "applied" || entry.kind === "close"}
+          />
+        </View>
         <View style={[styles.lineBelow, !isLastOfDay && line]} />
       </View>
 
@@ -77,6 +79,7 @@ export function TimelineEntry({
 const styles = StyleSheet.create({
   entry: { flexDirection: "row", gap: SPACING.sm },
   rail: { alignItems: "center" },
+  marker: { borderWidth: 2, borderRadius: RADII.full },
   lineAbove: { width: 2, height: MARKER_OFFSET },
   lineBelow: { width: 2, flex: 1 },
   card: { flex: 1, marginBottom: SPACING.sm },

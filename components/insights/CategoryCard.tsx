@@ -19,7 +19,6 @@ interface CategoryCardProps {
 export function CategoryCard({ insights, onOpenOrders }: CategoryCardProps): ReactElement {
   const colors = useColors();
   const { categories, failureCount: totalCount, closedCount } = insights;
-  const maxCount = Math.max(...categories.map(({ failureCount }) => failureCount));
   const failures = `${formatNumber(totalCount)} of ${formatCount(closedCount, "order")}`;
 
   return (
@@ -30,7 +29,7 @@ export function CategoryCard({ insights, onOpenOrders }: CategoryCardProps): Rea
       {categories.map(({ category, failureCount }) => {
         const { label, icon } = CAUSE_CATEGORY_APPEARANCE[category];
         const share = formatShare(failureCount / totalCount);
-        const width = `${(100 * failureCount) / maxCount}%` as const;
+        const width = `${(100 * failureCount) / totalCount}%` as const;
         return (
           <FigureRow
             key={category}

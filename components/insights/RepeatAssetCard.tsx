@@ -37,8 +37,7 @@ export function RepeatAssetCard({
       <ExpandableRows>
         {insights.repeatAssets.map(({ asset, failureCount, lastFailedAt }) => {
           const title = getAssetTitle(asset);
-          const lastFailure = `last ${formatDate(lastFailedAt, nowMs)}`;
-          const description = joinDetails(`SN ${asset.serial}`, lastFailure);
+          const description = joinDetails(asset.serial, `last ${formatDate(lastFailedAt, nowMs)}`);
           return (
             <FigureRow
               key={asset.id}

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
 import { useLocalQuery } from "@/hooks/useLocalQuery";
 import { useNow } from "@/hooks/useNow";
-import { useSyncStatus, useWorkspace } from "@/hooks/useSession";
+import { useSignedInState, useWorkspace } from "@/hooks/useSession";
 import type { ActivityEntry } from "@/services/activity/activityEntry";
 import {
   downloadActivityLog,
@@ -41,12 +41,21 @@ export function useTimeline({ workOrder, template }: Inspection): Timeline {
  */
 export function useActivityDownload({ workOrder }: Inspection): UseQueryResult<null> {
   const workspace = useWorkspace();
-  const isOnServer = workOrder.number !== null;
-  const isFocused = useIsFocused();
-  const isSyncing = useSyncStatus((status) => status.isSyncing);
-  return useQuery({
+  const { syncStore } = useSignedInState().userSession;
+  const isEnabled = useIsFocused() && workOrder.number !== null;
+  const query = useQuery({
     queryKey: ["activityDownload", workspace.uid, workOrder.id],
     queryFn: () => downloadActivityLog(workspace, workOrder.id).then(() => null),
-    enabled: (query) => isOnServer && isFocused && (!isSyncing || query.state.status === "pending"),
+    enabled: isEnabled,
   });
+
+  const { refetch } = query;
+  useEffect(() => {
+    if (!isEnabled) return;
+    return syncStore.subscribe((status, previousStatus) => {
+      if (previousStatus.isSyncing && !status.isSyncing) void refetch();
+    });
+  }, [isEnabled, syncStore, refetch]);
+
+  return query;
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { LOCAL_QUERY_KEY } from "@/contexts/RuntimeContext";
+import { useDownloadState } from "@/hooks/useDownloadState";
 import { useLocalList, useLocalQuery, type LocalList } from "@/hooks/useLocalQuery";
 import { useNow } from "@/hooks/useNow";
 import { useSyncStatus, useWorkspace } from "@/hooks/useSession";
@@ -29,10 +30,12 @@ function useInsightScope(dayCount: PeriodDayCount): InsightScope {
 export function useInsights(dayCount: PeriodDayCount): UseQueryResult<Insights> {
   const { uid, database } = useWorkspace();
   const scope = useInsightScope(dayCount);
+  // In the key, so that partial figures are replaced as soon as the first download ends.
+  const isDownloading = useDownloadState().percent !== null;
   const isFocused = useIsFocused();
   const isSyncing = useSyncStatus((status) => status.isSyncing);
   return useQuery({
-    queryKey: [LOCAL_QUERY_KEY, uid, "insights", scope],
+    queryKey: [LOCAL_QUERY_KEY, uid, "insights", scope, isDownloading],
     queryFn: () => database.read((reader) => loadInsights(reader, scope)),
     enabled: (query) => isFocused && (!isSyncing || query.state.data === undefined),
     staleTime: Infinity,

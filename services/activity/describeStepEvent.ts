@@ -74,7 +74,9 @@ export function describeStepEvent(
     .filter((change) => change !== null);
   if (changes.length === 0) return null;
 
+  // A write holds the whole step, and the values that the order has anyway would hide the others.
+  const lostChanges = changes.filter((change) => change.keptValue !== undefined);
   const verb = changes.some((change) => change.oldValue !== undefined) ? "edited" : "filled in";
   const action = `${verb} ${getQuotedStepTitle(context, event.entityId)}`;
-  return { kind: "step", action, changes };
+  return { kind: "step", action, changes: lostChanges.length > 0 ? lostChanges : changes };
 }
