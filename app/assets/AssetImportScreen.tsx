@@ -42,6 +42,7 @@ export function AssetImportScreen({ navigation }: RootScreenProps<"AssetImport">
       syncIndicator="chip"
       footer={
         <ActionBar>
+          {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
           <Button {...getMainAction()} isBusy={isBusy} />
         </ActionBar>
       }
@@ -54,7 +55,6 @@ export function AssetImportScreen({ navigation }: RootScreenProps<"AssetImport">
           message="The server checks the file. You can still register single assets offline."
         />
       )}
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       {document ? (
         <ListGroup>
           <ListRow

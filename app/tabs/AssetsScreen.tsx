@@ -5,6 +5,7 @@ import { AssetCard } from "@/components/assets/AssetCard";
 import { AssetListToolbar } from "@/components/assets/AssetListToolbar";
 import { CardList } from "@/components/lists/CardList";
 import { DownloadPlaceholder, DownloadProgress } from "@/components/lists/FirstDownload";
+import { NoMatchCard } from "@/components/lists/NoMatchCard";
 import { ScanActionBar } from "@/components/scan/ScanActionBar";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
 import { EmptyState, ErrorState, SkeletonList } from "@/components/ui";
@@ -36,8 +37,7 @@ export function AssetsScreen({ navigation }: TabScreenProps<"Assets">): ReactEle
     if (assetCount !== 0) return <SkeletonList />;
     if (filter.searchText.trim() !== "" || filter.kind !== null) {
       return (
-        <EmptyState
-          icon="search-outline"
+        <NoMatchCard
           title="No matching assets"
           message="Search by serial, brand, model, name, location or customer."
           action={{ label: "Show all assets", onPress: () => setFilter(EMPTY_FILTER) }}

@@ -23,6 +23,7 @@ export function PanelScreen({ navigation }: TabScreenProps<"Panel">): ReactEleme
   const download = useDownloadState();
   const nowMs = useNow();
   const isManager = canManage(actor.role);
+  const isSearchShown = download.isActiveWorkLoaded || !download.isPartial;
 
   const openWorkOrder = useCallback(
     (workOrderId: string) => navigation.navigate("WorkOrder", { workOrderId }),
@@ -54,20 +55,24 @@ export function PanelScreen({ navigation }: TabScreenProps<"Panel">): ReactEleme
         selectedTab={view.tab}
         onSelect={selectTab}
       />
-      <SearchField
-        placeholder="Search number, asset or serial"
-        value={view.filter.searchText}
-        onChangeText={(searchText) => changeFilter({ searchText })}
-      />
-      <FilterChipRow>
-        <FilterChip
-          label="Newest first"
-          icon="swap-vertical"
-          isSelected={view.isNewestFirst}
-          onPress={toggleSort}
-        />
-        {isManager && <ManagerFilters filter={view.filter} onChange={changeFilter} />}
-      </FilterChipRow>
+      {isSearchShown && (
+        <>
+          <SearchField
+            placeholder="Search number, asset or serial"
+            value={view.filter.searchText}
+            onChangeText={(searchText) => changeFilter({ searchText })}
+          />
+          <FilterChipRow>
+            <FilterChip
+              label="Newest first"
+              icon="swap-vertical"
+              isSelected={view.isNewestFirst}
+              onPress={toggleSort}
+            />
+            {isManager && <ManagerFilters filter={view.filter} onChange={changeFilter} />}
+          </FilterChipRow>
+        </>
+      )}
       <DownloadProgress download={download} />
     </>
   );

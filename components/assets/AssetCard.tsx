@@ -34,8 +34,11 @@ export const AssetCard = memo(function AssetCard({ asset, onOpen }: AssetCardPro
             </Text>
           )}
         </View>
-        {asset.kind === "part" && <Badge label={ASSET_KIND_APPEARANCE.part.label} />}
-        <Icon name="chevron-forward" size={18} color="textMuted" />
+        {asset.kind === "part" ? (
+          <Badge label={ASSET_KIND_APPEARANCE.part.label} />
+        ) : (
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        )}
       </Row>
     </Card>
   );

@@ -47,7 +47,7 @@ export function AssetListToolbar({
         ))}
       </FilterChipRow>
       {assetCount > 0 && (
-        <Row isWrapping gap={SPACING.lg} style={styles.summary}>
+        <Row isWrapping gap={0} style={styles.summary}>
           <Text variant="label" weight="bold" color="textMuted" style={styles.count}>
             {formatCount(assetCount, "asset")}
           </Text>
@@ -69,6 +69,11 @@ export function AssetListToolbar({
 }
 
 const styles = StyleSheet.create({
-  summary: { rowGap: 0, marginTop: -SPACING.xs, marginBottom: -10, paddingHorizontal: SPACING.xs },
+  summary: {
+    columnGap: SPACING.lg,
+    marginTop: -SPACING.xs,
+    marginBottom: -10,
+    paddingHorizontal: SPACING.xs,
+  },
   count: { flexGrow: 1 },
 });

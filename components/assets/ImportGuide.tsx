@@ -9,12 +9,12 @@ const STEPS = [
   {
     icon: "document-text-outline",
     title: "Choose a spreadsheet",
-    subtitle: `CSV or Excel, up to ${IMPORT_LIMIT_MEGABYTES} MB and ${formatNumber(LIMITS.importRowCount)} rows`,
+    subtitle: `CSV or Excel\nUp to ${IMPORT_LIMIT_MEGABYTES} MB and ${formatNumber(LIMITS.importRowCount)} rows`,
   },
   {
     icon: "eye-outline",
     title: "Check the preview",
-    subtitle: "A row with a known serial updates that asset",
+    subtitle: "A known serial updates its asset",
   },
   {
     icon: "checkmark-done",

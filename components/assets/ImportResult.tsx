@@ -53,6 +53,7 @@ function ImportErrors({ result: { errors, errorCount } }: ImportResultProps): Re
 function ImportChanges({ result }: ImportResultProps): ReactElement {
   const { applied, createdCount, updatedCount, unchangedCount, preview } = result;
   const rowCount = createdCount + updatedCount + unchangedCount;
+  const rowSummary = `${preview.length} of ${formatCount(rowCount, "row")}`;
   return (
     <>
       {applied && (
@@ -67,11 +68,7 @@ function ImportChanges({ result }: ImportResultProps): ReactElement {
         <StatTile label="Updated" value={formatNumber(updatedCount)} valueColor="info" />
         <StatTile label="Unchanged" value={formatNumber(unchangedCount)} />
       </Row>
-      <SectionTitle>
-        {preview.length < rowCount
-          ? `${preview.length} of ${formatCount(rowCount, "row")}`
-          : formatCount(rowCount, "row")}
-      </SectionTitle>
+      <SectionTitle>{joinDetails(applied ? "Imported" : "Preview", rowSummary)}</SectionTitle>
       <ListGroup>
         {preview.map((asset) => (
           <ListRow

@@ -27,17 +27,13 @@ interface AssetFieldProps {
 
 type AssetSheetProps = AssetFieldProps & { onClose: () => void };
 
-function describeAsset(asset: Asset): string {
-  return joinDetails(`SN ${asset.serial}`, asset.location);
-}
-
 function AssetSearchSheet({ asset, onSelect, onClose }: AssetSheetProps): ReactElement {
   const [searchText, setSearchText] = useState("");
   const { query, loadMore } = useAssetList({ searchText, kind: null });
   const options = (query.data ?? []).map((candidate) => ({
     value: candidate.id,
     label: getAssetTitle(candidate),
-    description: describeAsset(candidate),
+    description: joinDetails(`SN ${candidate.serial}`, candidate.location),
     leading: <AssetThumbnail asset={candidate} />,
   }));
 
@@ -83,10 +79,10 @@ export function AssetField({ asset, onSelect }: AssetFieldProps): ReactElement {
       <View style={styles.field}>
         <SelectField
           label="Asset"
-          icon="cube-outline"
+          icon={asset ? undefined : "cube-outline"}
           placeholder="Choose an asset"
           value={asset && getAssetTitle(asset)}
-          valueDetail={asset ? describeAsset(asset) : undefined}
+          valueDetail={asset ? `SN ${asset.serial}` : undefined}
           onPress={() => setOpenSheet("search")}
         />
       </View>

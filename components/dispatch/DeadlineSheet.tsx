@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { BottomSheet, Button, FilterChip, Row, Text } from "@/components/ui";
+import { SPACING } from "@/constants/theme";
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useNow } from "@/hooks/useNow";
 import { listDeadlinePresets } from "@/services/dispatch/deadlines";
@@ -35,7 +36,7 @@ export function DeadlineSheet({ deadline, onSelect, onClose }: DeadlineSheetProp
 
   return (
     <BottomSheet isVisible title="Deadline" footer={footer} onClose={onClose}>
-      <Row isWrapping style={styles.presets}>
+      <Row isWrapping gap={0} style={styles.presets}>
         {listDeadlinePresets(nowMs).map((preset) => (
           <FilterChip
             key={preset.label}
@@ -51,5 +52,5 @@ export function DeadlineSheet({ deadline, onSelect, onClose }: DeadlineSheetProp
 }
 
 const styles = StyleSheet.create({
-  presets: { rowGap: 0 },
+  presets: { columnGap: SPACING.sm },
 });

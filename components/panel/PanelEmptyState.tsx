@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { NoMatchCard } from "@/components/lists/NoMatchCard";
 import { EmptyState } from "@/components/ui";
 import { isFilterEmpty } from "@/services/panel/panelFilter";
 import type { PanelCounts, PanelTab, PanelView } from "@/services/panel/panelQueries";
@@ -45,9 +46,9 @@ export function PanelEmptyState({
   if (hasOrders) {
     const matchingTab = counts.active > 0 ? "active" : "completed";
     return (
-      <EmptyState
-        icon="search-outline"
+      <NoMatchCard
         title="No match in this tab"
+        message="Another tab has a match."
         action={{
           label: `Show ${formatCount(counts[matchingTab], `${matchingTab} order`)}`,
           onPress: () => onSelectTab(matchingTab),
@@ -57,8 +58,7 @@ export function PanelEmptyState({
   }
 
   return (
-    <EmptyState
-      icon="search-outline"
+    <NoMatchCard
       title="No matching work orders"
       message="Check the spelling, or remove a filter."
       action={{ label: "Show all orders", onPress: onClearFilter }}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { ActionBar, Button, Row } from "@/components/ui";
+import { ActionBar, Button, Row, useIsKeyboardVisible } from "@/components/ui";
 
 interface ScanActionBarProps {
   onScan: () => void;
@@ -9,7 +9,10 @@ interface ScanActionBarProps {
   createAction: { label: string; onPress: () => void } | null;
 }
 
-export function ScanActionBar({ onScan, createAction }: ScanActionBarProps): ReactElement {
+export function ScanActionBar({ onScan, createAction }: ScanActionBarProps): ReactElement | null {
+  // The bar would cover the results of a search.
+  if (useIsKeyboardVisible()) return null;
+
   return (
     <ActionBar isPlain>
       <Row>

@@ -27,7 +27,8 @@ test("browsing assets", async ({ app, page, capture }) => {
   await expect(page.getByAltText("Asset photo")).toBeVisible();
   await capture("detail");
   await capture("detail-history", {
-    prepare: () => page.getByText("History").evaluate((title) => title.scrollIntoView()),
+    prepare: () =>
+      page.getByText("History", { exact: true }).evaluate((title) => title.scrollIntoView()),
   });
 
   await pressButton(page, "Edit asset");

@@ -9,7 +9,8 @@ test("a new work order", async ({ app, page, capture, openApp, api }) => {
   await capture("new-order");
 
   await pressButton(page, /^Asset,/);
-  await expect(page.getByRole("radio").first().locator("img")).toBeVisible();
+  await page.getByRole("dialog").getByRole("searchbox").fill("compressor");
+  await expect(page.getByRole("dialog").locator("img").first()).toBeVisible();
   await capture("asset-picker");
 
   await page.getByRole("radio", { name: /00417-B/ }).click();

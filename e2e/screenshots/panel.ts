@@ -7,14 +7,27 @@ const SEARCH_LABEL = "Search number, asset or serial";
 
 const getCards = (page: Page) => page.getByTestId("work-order-card");
 
+async function waitForDownload(page: Page) {
+  await expect(getCards(page).first().locator("img")).toBeVisible();
+  await expect(page.getByRole("progressbar", { name: "First download" })).toBeHidden();
+}
+
 test("a manager's Panel", async ({ app, page, capture }) => {
   await app.signIn("manager");
-  await expect(getCards(page).first().locator("img")).toBeVisible();
+  await waitForDownload(page);
   await capture("manager");
 
   await page.getByRole("tab", { name: /^Completed/ }).click();
   await expect(getCards(page).first()).toContainText("100%");
   await capture("completed");
+
+  // The oldest order is on the second page.
+  await expect(async () => {
+    await page.mouse.move(180, 400);
+    await page.mouse.wheel(0, 3000);
+    await expect(getCards(page).filter({ hasText: "#1001" })).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await capture("end-of-list");
 
   await page.getByRole("tab", { name: /^Active/ }).click();
   await page.getByLabel(SEARCH_LABEL).fill("#1010");
@@ -40,7 +53,7 @@ test("a technician's Panel, with long text", async ({ app, page, api, capture })
     "CX-30 oil-injected rotary screw compressor with integrated refrigerant dryer and receiver",
   ]);
   await app.signIn("technician");
-  await expect(getCards(page).first().locator("img")).toBeVisible();
+  await waitForDownload(page);
   await capture("technician");
 });
 

@@ -20,14 +20,17 @@ const STYLES = `
   .page { display: flex; flex-wrap: wrap; gap: 8pt 2%; break-inside: avoid; }
   .page + .page { break-before: page; }
   .label {
-    display: flex; align-items: center; width: 49%; height: 114pt; padding: 4pt 8pt 4pt 4pt;
+    display: flex; align-items: center; width: 49%; height: 108pt; padding: 4pt 8pt 4pt 4pt;
     border: 0.75pt dashed ${LIGHT_COLORS.textMuted}; border-radius: 8pt; overflow: hidden;
   }
-  .label svg { flex: none; width: 104pt; height: 104pt; }
+  .label svg { flex: none; width: 100pt; height: 100pt; }
   .texts { min-width: 0; }
-  .texts p { overflow: hidden; overflow-wrap: anywhere; max-height: 24pt; }
-  .texts .title { font-size: 11pt; font-weight: 700; line-height: 13pt; max-height: 26pt; margin: 2pt 0; }
-  .detail { color: ${LIGHT_COLORS.textMuted}; white-space: nowrap; text-overflow: ellipsis; }
+  .texts p {
+    display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2;
+    overflow: hidden; overflow-wrap: anywhere;
+  }
+  .title { font-size: 11pt; font-weight: 700; line-height: 13pt; margin: 2pt 0; }
+  .texts .detail { color: ${LIGHT_COLORS.textMuted}; -webkit-line-clamp: 1; word-break: break-all; }
 `;
 
 async function renderLabel(asset: Asset, organizationName: string): Promise<string> {

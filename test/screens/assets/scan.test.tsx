@@ -13,9 +13,9 @@ beforeEach(async () => {
   scenario = await createScenario();
 });
 
-async function openScan(login = scenario.team.technician, arrangePhone = (_phone: Phone) => {}) {
+async function openScan(login = scenario.team.technician, arrangePhone?: (phone: Phone) => void) {
   const phone = await scenario.signIn(login);
-  arrangePhone(phone);
+  arrangePhone?.(phone);
   renderApp(phone);
   await scanScreen.open();
   return phone;
