@@ -67,7 +67,9 @@ export const templateWriteSchema = z
   .object({
     name: nameSchema,
     // An array without a maximum has every element validated, however many there are.
-    steps: z.array(templateStepSchema).max(LIMITS.checklistStepCount),
+    steps: z
+      .array(templateStepSchema)
+      .max(LIMITS.checklistStepCount, `must hold at most ${LIMITS.checklistStepCount} steps`),
   })
   .openapi("ChecklistTemplateWrite", {
     description: `The whole checklist, with 1 to ${LIMITS.checklistStepCount} steps.`,

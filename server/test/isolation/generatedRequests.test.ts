@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { createSignedInUser } from "../accounts/support/accounts";
+import { insertPasswordUser } from "../accounts/support/accounts";
 import { operations, type Operation } from "./openApiOperations";
 import {
   callRoute,
@@ -75,7 +75,7 @@ const operationsWithInput = operations.filter(
 it.each(operationsWithInput)("$name answers no generated request with 5xx", async (operation) => {
   const fixture = await createRouteFixture(server);
   const caller =
-    operation.name in ACCOUNT_ROUTES ? await createSignedInUser(server) : fixture.admin;
+    operation.name in ACCOUNT_ROUTES ? await insertPasswordUser(server) : fixture.admin;
 
   const property = fc.asyncProperty(buildRequestArbitrary(operation, fixture), async (request) => {
     const { status } = await callRoute(server, operation, request, caller);

@@ -1,6 +1,8 @@
+import { eq } from "drizzle-orm";
 import { expect, it, onTestFinished } from "vitest";
 
 import { createApp } from "../../src/app";
+import { sessions } from "../../src/database/schema/credentials";
 import { closeDependencies, createDependencies } from "../../src/dependencies";
 import { ACCESS_TOKEN_LIFETIME_SECONDS } from "../../src/http/accessTokens";
 import { insertGroup } from "../support/builders";
@@ -119,6 +121,16 @@ it("ends when the member is removed", async () => {
   const stream = await listen(team.technician);
 
   await updateMember(server, team.technician, { active: false });
+
+  expect(await stream.readEvent()).toBeNull();
+});
+
+it("ends before its next event when the sign-in has ended", async () => {
+  const { team, manager } = await createScenario(server);
+  const stream = await listen(team.technician);
+  await server.db.delete(sessions).where(eq(sessions.uid, team.technician.uid));
+
+  await manager.createWorkOrder();
 
   expect(await stream.readEvent()).toBeNull();
 });
