@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, Row, Text, Touchable } from "@/components/ui";
 import { SIZES, SPACING } from "@/constants/theme";
 import { formatCount, formatNumber } from "@/utils/formatNumber";
+
+/** With larger text, a long word needs the width of the picture too. */
+const MAX_FONT_SCALE_WITH_LEADING = 1.5;
 
 interface FigureRowProps {
   title: string;
@@ -24,6 +27,7 @@ export function FigureRow({
   children,
   onPress,
 }: FigureRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isEmpty = failureCount === 0;
   const color = isEmpty ? "textMuted" : "text";
   return (
@@ -33,7 +37,7 @@ export function FigureRow({
       onPress={onPress}
       style={styles.row}
     >
-      {leading}
+      {fontScale <= MAX_FONT_SCALE_WITH_LEADING && leading}
       <View style={styles.content}>
         <Text variant="label" weight="semibold" color={color}>
           {title}
