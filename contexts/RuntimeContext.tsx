@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { MutationCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import {
   createContext,
   useContext,
@@ -20,11 +20,16 @@ export const LOCAL_QUERY_KEY = "local";
 const RuntimeContext = createContext<Runtime | null>(null);
 
 function createQueryClient(): QueryClient {
+  // With a finite `gcTime`, a command that outlives its screen reschedules a timer until it settles.
+  const mutationCache: MutationCache = new MutationCache({
+    onSettled: (_data, _error, _input, _context, mutation) => mutationCache.remove(mutation),
+  });
   // The default network mode pauses queries and mutations while the phone is offline.
   return new QueryClient({
+    mutationCache,
     defaultOptions: {
       queries: { networkMode: "always", retry: false, gcTime: 0 },
-      mutations: { networkMode: "always", gcTime: 0 },
+      mutations: { networkMode: "always", gcTime: Infinity },
     },
   });
 }

@@ -10,7 +10,6 @@ async function startOrderOffline(app: PreviewApp) {
   const inspection = new InspectionPage(app.page);
   await app.signIn("technician");
   await inspection.openOrder(1075);
-  await inspection.waitForFirstSync();
   await app.setOffline(true);
   await inspection.pressButton("Start");
   await inspection.chooseAnswer("Supply on and controller lit", "Yes");

@@ -38,7 +38,6 @@ export function DiagnosisScreen({ route, navigation }: RootScreenProps<"Diagnosi
     <SignedInScreen title={TITLE} subtitle={formatWorkOrderNumber(workOrder)}>
       <EmptyState
         icon="lock-closed-outline"
-        tone="neutral"
         title="This order is closed"
         message="Its diagnosis can no longer be changed."
         action={{ label: "View report", onPress: openReport }}

@@ -37,7 +37,6 @@ export function StepScreen({ route, navigation }: RootScreenProps<"Step">): Reac
       <SignedInScreen title="Step">
         <EmptyState
           icon="help-outline"
-          tone="neutral"
           title="This step is not in the checklist"
           action={{ label: "Open the work order", onPress: openWorkOrder }}
         />
@@ -59,7 +58,6 @@ export function StepScreen({ route, navigation }: RootScreenProps<"Step">): Reac
       <SignedInScreen title={step.title}>
         <EmptyState
           icon="lock-closed-outline"
-          tone="neutral"
           title="This step is locked"
           message="It opens when every step before it is complete."
           action={{

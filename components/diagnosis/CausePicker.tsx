@@ -89,7 +89,6 @@ export function CausePicker({ causes, selectedId, onSelect }: CausePickerProps):
       ) : (
         <EmptyState
           icon="search-outline"
-          tone="neutral"
           title={isSearching ? "No cause matches" : "No causes in this category"}
           message="Choose the closest cause, and describe what you found in the notes."
         />

@@ -9,7 +9,6 @@ export function MissingEvidence({ onBack }: { onBack: () => void }): ReactElemen
     <SignedInScreen title="Evidence" syncIndicator="chip">
       <EmptyState
         icon="image-outline"
-        tone="neutral"
         title="This evidence was deleted"
         action={{ label: "Back to the step", onPress: onBack }}
       />

@@ -6,25 +6,30 @@ import { SPACING } from "@/constants/theme";
 import { listFailureReasons } from "@/services/report/reportOutcome";
 import type { Inspection } from "@/services/workOrders/inspection";
 
+const OUTCOMES = {
+  failed: { label: "Failed", icon: "warning", tone: "danger" },
+  passed: { label: "Passed", icon: "checkmark", tone: "success" },
+  unfinished: { label: "Not finished", icon: "ellipsis-horizontal", tone: "primary" },
+} as const;
+
 /** The outcome that the report will state. */
 export function InspectionOutcome({ inspection }: { inspection: Inspection }): ReactElement {
   const reasons = listFailureReasons(inspection);
   const isFailed = reasons.length > 0;
+  const isFinished = inspection.stepStatuses.every((status) => status.isComplete);
+  const outcomeWithoutFailure = isFinished ? OUTCOMES.passed : OUTCOMES.unfinished;
+  const { label, icon, tone } = isFailed ? OUTCOMES.failed : outcomeWithoutFailure;
 
   return (
     <Card variant="hero">
       <Row gap={SPACING.md}>
-        <IconHolder
-          icon={isFailed ? "warning" : "checkmark"}
-          tone={isFailed ? "danger" : "success"}
-          isSolid
-        />
+        <IconHolder icon={icon} tone={tone} isSolid />
         <View style={styles.texts}>
           <Text variant="footnote" color="onHeroMuted">
             {inspection.template.name}
           </Text>
           <Text variant="heading" color="onHero">
-            {isFailed ? "Failed" : "Passed"}
+            {label}
           </Text>
         </View>
       </Row>

@@ -20,7 +20,6 @@ export function InspectionFallback({ title, query }: InspectionFallbackProps): R
       {query.isSuccess && (
         <EmptyState
           icon="cloud-offline-outline"
-          tone="neutral"
           title="This order is not on this phone"
           message="It may not have synced yet, or it is assigned to someone else or belongs to another organization."
           action={{ label: "Sync now", icon: "sync-outline", onPress: () => userSession.syncNow() }}

@@ -5,15 +5,15 @@ import { ROOT_DIRECTORY } from "@/dev/scripts/environment";
 
 import { createApiClient } from "../support/apiClient";
 import { expect, test } from "../support/fixtures";
-import { InspectionPage } from "../support/inspectionPage";
+import { InspectionPage, signInWithPhotos } from "../support/inspectionPage";
 import { getRunEnvironment } from "../support/runEnvironment";
 
 const REPORT_PATH = path.join(ROOT_DIRECTORY, "screenshots", "inspection", "report.pdf");
 const LONG_TEXT = "The unit trips on high temperature after twenty minutes under load. ";
 
-test("steps, evidence and close", async ({ app, page, capture }) => {
+test("steps, evidence and close", async ({ app, page, api, capture }) => {
   const inspection = new InspectionPage(page);
-  await app.signIn("technician");
+  await signInWithPhotos(app, api, 1073);
   await inspection.openOrder(1073);
   await expect(inspection.getText(/past orders/)).toBeVisible();
   await inspection.pressButton(/Visual inspection/);
@@ -77,7 +77,9 @@ test("steps, evidence and close", async ({ app, page, capture }) => {
   await inspection
     .getInput("Notes")
     .fill("Shaft seal weeping at the drive end. Replaced the seal and topped up 0.4 L of oil.");
-  await capture("diagnosis");
+  await capture("diagnosis", {
+    prepare: () => page.getByRole("searchbox").scrollIntoViewIfNeeded(),
+  });
   await inspection.pressButton("Review and close");
   await inspection.addSignature("Technician", "Demo Technician");
   await expect(inspection.getButton("Close order")).toBeVisible();
@@ -111,7 +113,7 @@ test("work order states", async ({ app, page, api, capture }) => {
   const openLink = (linkPath: string) => page.goto(new URL(linkPath, page.url()).href);
 
   await updateOrder(1079, { description: LONG_TEXT.repeat(12) });
-  await app.signIn("technician");
+  await signInWithPhotos(app, api, 1078);
   await inspection.openOrder(1079);
   await capture("work-order-group-long-text");
   await updateOrder(1079, { groupId: null });
@@ -137,7 +139,10 @@ test("work order states", async ({ app, page, api, capture }) => {
   await app.setOffline(true);
   await openLink(`/work-orders/${await getOrderId(1060)}`);
   await expect(inspection.getText("Only the summary is on this phone")).toBeVisible();
-  await capture("work-order-summary-offline");
+  const lastReading = inspection.getText(/ mm\/s$/).last();
+  await capture("work-order-summary-offline", {
+    prepare: () => lastReading.scrollIntoViewIfNeeded(),
+  });
 
   await openLink(`/work-orders/${await getOrderId(1078)}`);
   const closeRow = inspection.getButton(/Close & report/);
@@ -175,4 +180,20 @@ test("manager's link", async ({ app, page, capture }) => {
   await inspection.pressButton("Revoke");
   await expect(inspection.getText("The link was revoked.")).toBeVisible();
   await capture("link-revoked");
+});
+
+test("photos that are not on the phone", async ({ app, page, capture }) => {
+  const inspection = new InspectionPage(page);
+  await app.signIn("manager");
+  await inspection.openOrder(1078);
+  await app.setOffline(true);
+  await inspection.pressButton(/Isolate and prove dead/);
+  await inspection.pressButton(/^Photo 1,/);
+  await expect(inspection.getText("This photo is not on this phone")).toBeVisible();
+  await capture("photo-offline");
+  await inspection.pressButton("Go back");
+  await inspection.pressButton("Go back");
+  await inspection.pressButton(/Close & report/);
+  await expect(inspection.getButton("Close order")).toBeDisabled();
+  await capture("close-photos-missing");
 });

@@ -1,6 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 
+import type { ApiServer } from "./apiServer";
+import type { PreviewApp } from "./previewApp";
+
 type Fraction = [x: number, y: number];
+
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 const SIGNATURE_POINTS = Array.from({ length: 40 }, (_, index): Fraction => {
   const swing = Math.exp(-index / 22);
@@ -9,6 +14,25 @@ const SIGNATURE_POINTS = Array.from({ length: 40 }, (_, index): Fraction => {
     0.55 + 0.33 * swing * Math.sin(index * 0.9),
   ];
 });
+
+/** Signs in as the technician, and waits until the phone has downloaded the order's photos. */
+export async function signInWithPhotos(app: PreviewApp, api: ApiServer, orderNumber: number) {
+  const photos = await api.runSql(
+    `SELECT remote_path FROM evidence JOIN work_orders ON work_orders.id = evidence.wo_id
+     WHERE number = $1 AND media_type = 'photo'`,
+    [orderNumber],
+  );
+  const downloads = photos.map(({ remote_path: remotePath }) =>
+    app.page.waitForResponse(
+      (response) => {
+        const isDownload = response.request().method() === "GET";
+        return isDownload && response.url().endsWith(remotePath);
+      },
+      { timeout: DOWNLOAD_TIMEOUT_MS },
+    ),
+  );
+  await Promise.all([app.signIn("technician"), ...downloads]);
+}
 
 /** The technician's path, from the Panel to the report. */
 export class InspectionPage {
@@ -81,11 +105,6 @@ export class InspectionPage {
     await this.pressButton(new RegExp(`${role} signature`));
     await this.drawSignature(name);
     await this.pressButton("Save signature");
-  }
-
-  /** The sync after sign-in also downloads the photos of the user's active orders. */
-  async waitForFirstSync() {
-    await expect(this.getButton(/^Online, nothing to send/)).toBeVisible();
   }
 
   /** Completes the last two steps of the seeded "No cooling" checklist, and its diagnosis. */

@@ -32,11 +32,11 @@ const BODY_RULES = `
     font-size: 14pt; font-weight: 700; line-height: 45pt;
     color: ${COLORS.primaryText}; background: ${COLORS.primaryTint}; }
 
-  .outcome { position: relative; margin-top: 10pt; padding: 11pt 14pt 11pt 41pt; border-radius: 9pt;
+  .outcome { margin-top: 10pt; padding: 11pt 14pt 11pt 41pt; border-radius: 9pt;
     color: ${COLORS.success}; background: ${COLORS.successTint}; }
   .outcome.failed { color: ${COLORS.danger}; background: ${COLORS.dangerTint}; }
   .outcome h2 { font-size: 16pt; }
-  .outcome svg { position: absolute; top: 20pt; left: 13pt; width: 19pt; height: 19pt; }
+  .outcome svg { float: left; margin: 9pt 0 0 -28pt; width: 19pt; height: 19pt; }
 
   .facts { margin-top: 10pt; padding: 5pt 0 5pt 11pt; border: 0.75pt solid ${COLORS.border};
     border-radius: 12pt; }
