@@ -1,12 +1,8 @@
 import type { ReactElement } from "react";
 
+import { getPermissionActionLabel } from "@/components/scan/CameraDeniedNotice";
 import { Dialog } from "@/components/ui";
 import type { EvidenceCapture } from "@/hooks/inspection/useEvidenceCapture";
-import type { CameraPermission } from "@/hooks/useCameraPermission";
-
-export function getPermissionActionLabel({ state }: CameraPermission): string {
-  return state === "blocked" ? "Open Settings" : "Allow camera";
-}
 
 export function CapturePromptDialog({
   capture,

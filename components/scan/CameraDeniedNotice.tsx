@@ -3,6 +3,10 @@ import type { ReactElement } from "react";
 import { Notice } from "@/components/ui";
 import type { CameraPermission } from "@/hooks/useCameraPermission";
 
+export function getPermissionActionLabel({ state }: CameraPermission): string {
+  return state === "blocked" ? "Open Settings" : "Allow camera";
+}
+
 interface CameraDeniedNoticeProps {
   permission: CameraPermission;
   /** Says what the camera is needed for. */
@@ -17,7 +21,7 @@ export function CameraDeniedNotice({ permission, message }: CameraDeniedNoticePr
       title="Camera access is off"
       message={message}
       action={{
-        label: permission.state === "blocked" ? "Open Settings" : "Allow camera",
+        label: getPermissionActionLabel(permission),
         onPress: permission.requestOrOpenSettings,
       }}
     />

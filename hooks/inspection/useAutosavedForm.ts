@@ -16,7 +16,7 @@ export interface AutosavedForm {
   autosaver: Autosaver;
 }
 
-export type SaveState = "saved" | "saving" | "failed";
+type SaveState = "saved" | "saving" | "failed";
 
 /**
  * A form that saves itself shortly after each edit, and at once when the user leaves it or the app.

@@ -8,7 +8,7 @@ import { getErrorMessage } from "@/services/userError";
 import { captureEvidence, type CaptureTarget } from "@/services/workOrders/captureEvidence";
 
 /** What the user must be told before a capture can go on. */
-export type CapturePrompt =
+type CapturePrompt =
   | { kind: "cameraDenied" }
   | { kind: "lowStorage"; target: CaptureTarget }
   | { kind: "failure"; target: CaptureTarget; message: string };
