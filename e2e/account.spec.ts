@@ -1,12 +1,7 @@
-import {
-  fillField,
-  openSettings,
-  pressButton,
-  signOut,
-  waitForText,
-} from "./support/accountActions";
+import { fillField, openSettings, signOut, waitForText } from "./support/accountActions";
 import { getCredentials } from "./support/accounts";
 import { readAuthenticator } from "./support/authenticator";
+import { pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("a user secures their account, signs in with each new credential, and deletes it", async ({

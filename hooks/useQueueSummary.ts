@@ -11,7 +11,6 @@ export interface QueueSummary {
   pendingCount: number;
   needsAttention: boolean;
   organizations: OrganizationQueueCount[];
-  /** In the selected organization. */
   reopenedWorkOrders: ReopenedWorkOrder[];
   isOffline: boolean;
   isSyncing: boolean;
@@ -20,12 +19,15 @@ export interface QueueSummary {
 }
 
 export function useQueueSummary(): QueueSummary {
-  const { orgId } = useSignedInState();
+  const { memberships } = useSignedInState();
   const { data } = useLocalQuery(["queueSummary"], async (reader) => ({
     organizations: await listQueueCounts(reader),
-    reopenedWorkOrders: await listReopenedWorkOrders(reader, orgId),
+    reopenedWorkOrders: await listReopenedWorkOrders(reader),
   }));
-  const { organizations = [], reopenedWorkOrders = [] } = data ?? {};
+  const organizations = data?.organizations ?? [];
+  const reopenedWorkOrders = (data?.reopenedWorkOrders ?? []).filter((workOrder) =>
+    memberships.some(({ orgId }) => orgId === workOrder.orgId),
+  );
 
   return {
     isLoaded: data !== undefined,
@@ -34,7 +36,8 @@ export function useQueueSummary(): QueueSummary {
       reopenedWorkOrders.length > 0 || organizations.some(({ refusedCount }) => refusedCount > 0),
     organizations,
     reopenedWorkOrders,
-    isOffline: useSyncStatus((status) => status.isOffline),
+    // The flag clears only after the uploads, and an upload in progress proves a connection.
+    isOffline: useSyncStatus((status) => status.isOffline && status.upload === null),
     isSyncing: useSyncStatus((status) => status.isSyncing),
     errorMessage: useSyncStatus((status) => status.errorMessage),
   };

@@ -5,6 +5,7 @@ import type { Reader } from "@/services/database/database";
 import type { QueueItem } from "@/services/database/queueItems";
 import { getSyncState, type OrganizationSyncState } from "@/services/database/syncStates";
 import {
+  listBlockedItemIds,
   listPendingItems,
   listSyncedItems,
   type Labeled,
@@ -18,6 +19,8 @@ import { useWorkspace } from "./useSession";
 
 export interface PendingEntry {
   item: Labeled<QueueItem>;
+  /** The item waits for a refused one. */
+  isBlocked: boolean;
   unappliedValues: UnappliedValue[];
 }
 
@@ -31,9 +34,14 @@ async function listPendingEntries(
   orgId: string,
   limit: number,
 ): Promise<PendingEntry[]> {
+  const blockedItemIds = await listBlockedItemIds(reader);
   const entries: PendingEntry[] = [];
   for (const item of await listPendingItems(reader, orgId, limit)) {
-    entries.push({ item, unappliedValues: await listUnappliedValues(reader, item) });
+    entries.push({
+      item,
+      isBlocked: blockedItemIds.has(item.id),
+      unappliedValues: await listUnappliedValues(reader, item),
+    });
   }
   return entries;
 }

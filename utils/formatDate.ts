@@ -42,6 +42,11 @@ export function formatDateTime(date: DateInput, nowMs: number): string {
   return `${dayName ?? formatDate(date, nowMs)} at ${formatTime(date)}`;
 }
 
+/** Returns the time of a moment today, and the date of any other. */
+export function formatTimeOrDate(date: DateInput, nowMs: number): string {
+  return differenceInCalendarDays(date, nowMs) === 0 ? formatTime(date) : formatDate(date, nowMs);
+}
+
 /** Rounds to one unit: `30 s`, `10 min`, `2 h` or `3 days`. */
 export function formatDuration(durationMs: number): string {
   const roundTo = (unitMs: number): number => Math.round(durationMs / unitMs);

@@ -6,6 +6,7 @@ import { OrganizationQueueNotices } from "@/components/sync/OrganizationQueueNot
 import { QueueList } from "@/components/sync/QueueList";
 import { QueueSummaryCard } from "@/components/sync/QueueSummaryCard";
 import type { RefusalActions } from "@/components/sync/RefusedItemCard";
+import type { ReopenedOrderActions } from "@/components/sync/ReopenedOrderNotice";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
 import { Dialog, EmptyState, ErrorState, Notice, SkeletonList } from "@/components/ui";
 import { useRuntime } from "@/contexts/RuntimeContext";
@@ -15,6 +16,7 @@ import { useSignedInState } from "@/hooks/useSession";
 import { usePendingEntries, useSyncHistory } from "@/hooks/useSyncQueue";
 import type { QueueItem } from "@/services/database/queueItems";
 import { discardQueueItem, switchToExistingAsset } from "@/services/sync/queueCommands";
+import { dismissWithdrawnClose } from "@/services/sync/reopenedWorkOrders";
 
 const FRAME = { title: "Sync queue", syncIndicator: "none" } as const;
 
@@ -42,17 +44,22 @@ export function SyncQueueScreen(): ReactElement {
     );
   }
 
-  async function discardItem(item: QueueItem): Promise<void> {
-    await discardQueueItem(userSession.context, item.id).catch(showError);
+  async function discardItems(items: readonly QueueItem[]): Promise<void> {
+    const discards = items.map((item) => discardQueueItem(userSession.context, item.id));
+    await Promise.all(discards).catch(showError);
     setItemToDiscard(null);
   }
 
-  const refusalActions: RefusalActions = {
+  const refusalActions: RefusalActions & ReopenedOrderActions = {
+    selectedOrgId: orgId,
+    onSwitchOrganization: (otherOrgId) => session.selectOrganization(otherOrgId).catch(showError),
+    onDismissWithdrawnClose: (woId) =>
+      dismissWithdrawnClose(userSession.context, woId).catch(showError),
     onOpenWorkOrder: (workOrderId) => navigation.navigate("WorkOrder", { workOrderId }),
     onEditAsset: (assetId) => navigation.navigate("AssetForm", { assetId }),
     onUseExistingAsset: (item) =>
       switchToExistingAsset(userSession.context, item.id).catch(showError),
-    onDismiss: discardItem,
+    onDismiss: discardItems,
     onRequestDiscard: setItemToDiscard,
   };
 
@@ -74,7 +81,7 @@ export function SyncQueueScreen(): ReactElement {
       <OrganizationQueueNotices
         organizations={summary.organizations}
         selectedOrgId={orgId}
-        onSwitch={(otherOrgId) => session.selectOrganization(otherOrgId).catch(showError)}
+        onSwitch={refusalActions.onSwitchOrganization}
         onSetUpTwoFactor={() => navigation.navigate("TwoFactor")}
       />
     </>
@@ -107,7 +114,11 @@ export function SyncQueueScreen(): ReactElement {
           title="Discard this item?"
           message={getDiscardWarning(itemToDiscard)}
           actions={[
-            { label: "Discard item", variant: "danger", onPress: () => discardItem(itemToDiscard) },
+            {
+              label: "Discard item",
+              variant: "danger",
+              onPress: () => discardItems([itemToDiscard]),
+            },
           ]}
           closeLabel="Keep it"
           onClose={() => setItemToDiscard(null)}

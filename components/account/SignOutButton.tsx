@@ -29,7 +29,12 @@ export function SignOutButton({
 function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement | null {
   const { session } = useRuntime();
   const { userSession } = useSignedInState();
-  const { isLoaded, pendingCount, errorMessage: syncErrorMessage } = useQueueSummary();
+  const {
+    isLoaded,
+    pendingCount,
+    reopenedWorkOrders,
+    errorMessage: syncErrorMessage,
+  } = useQueueSummary();
   const [hasTriedSync, setHasTriedSync] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   if (!isLoaded) return null;
@@ -39,12 +44,16 @@ function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement | nul
   const syncFirst = (): Promise<void> => userSession.syncNow().then(() => setHasTriedSync(true));
 
   if (pendingCount === 0) {
+    const workStatus =
+      reopenedWorkOrders.length === 0
+        ? "All your work has been sent."
+        : `${formatCount(reopenedWorkOrders.length, "order")} could not be closed. The sync queue says why.`;
     return (
       <Dialog
         isVisible
         icon="log-out-outline"
         title="Sign out?"
-        message="All your work has been sent. Your data is removed from this phone, and you need a connection to sign in again."
+        message={`${workStatus} Your data is removed from this phone, and you need a connection to sign in again.`}
         actions={[{ label: "Yes, sign out", onPress: signOut }]}
         onClose={onClose}
       >

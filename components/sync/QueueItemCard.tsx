@@ -28,17 +28,17 @@ export function QueueItemCard({ item, state, detail, children }: QueueItemCardPr
     <Card testID="queue-item" style={styles.card}>
       <Row gap={10}>
         <IconHolder icon={icon} />
-        <Row isWrapping gap={SPACING.xs} style={styles.fill}>
-          <View style={styles.texts}>
-            <Text weight="semibold" numberOfLines={2}>
-              {joinDetails(label, item.subject)}
-            </Text>
+        <View style={styles.texts}>
+          <Text weight="semibold" numberOfLines={2}>
+            {joinDetails(label, item.subject)}
+          </Text>
+          <Row isWrapping gap={SPACING.xs} style={styles.statusRow}>
             <Text variant="footnote" color="textMuted">
               {joinDetails(item.workOrderLabel, detail)}
             </Text>
-          </View>
-          <SyncBadge state={state} />
-        </Row>
+            <SyncBadge state={state} />
+          </Row>
+        </View>
       </Row>
       {children}
     </Card>
@@ -58,11 +58,19 @@ export function ItemError({ children }: { children: ReactNode }): ReactElement {
 
 function RetryCountdown({ item }: { item: QueueItem }): ReactElement {
   const remainingMs = item.nextAttemptAt - useNow(COUNTDOWN_INTERVAL_MS);
-  const nextTry = remainingMs > 0 ? `Next try in ${formatDuration(remainingMs)}.` : "Trying again.";
+  const nextTry =
+    remainingMs >= COUNTDOWN_INTERVAL_MS
+      ? `Next try in ${formatDuration(remainingMs)}.`
+      : "Trying again.";
   return <ItemError>{`${item.lastError} ${nextTry}`}</ItemError>;
 }
 
-export function PendingItemCard({ item }: { item: Labeled<QueueItem> }): ReactElement {
+interface PendingItemCardProps {
+  item: Labeled<QueueItem>;
+  isBlocked: boolean;
+}
+
+export function PendingItemCard({ item, isBlocked }: PendingItemCardProps): ReactElement {
   const upload = useSyncStatus(({ upload }) => (upload?.itemId === item.id ? upload : null));
 
   if (upload) {
@@ -70,6 +78,16 @@ export function PendingItemCard({ item }: { item: Labeled<QueueItem> }): ReactEl
     return (
       <QueueItemCard item={item} state="syncing" detail={formatByteProgress(sentBytes, totalBytes)}>
         <ProgressBar label="Upload" color="info" percent={(100 * sentBytes) / (totalBytes || 1)} />
+      </QueueItemCard>
+    );
+  }
+
+  if (isBlocked) {
+    return (
+      <QueueItemCard item={item} state="local" detail="on hold">
+        <Text variant="footnote" color="textMuted">
+          Waits for an item that needs attention.
+        </Text>
       </QueueItemCard>
     );
   }
@@ -87,7 +105,7 @@ export function SyncedItemCard({ item }: { item: Labeled<SyncedItem> }): ReactEl
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  fill: { flex: 1 },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  texts: { flex: 1, gap: 2 },
+  statusRow: { justifyContent: "space-between" },
   error: { paddingHorizontal: 10, paddingVertical: SPACING.sm, borderRadius: RADII.small },
 });

@@ -2,18 +2,20 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Notice, SectionTitle, useRefreshControl } from "@/components/ui";
+import { Button, SectionTitle, useRefreshControl } from "@/components/ui";
 import { SPACING } from "@/constants/theme";
-import { formatWorkOrderNumber } from "@/domain/workOrder";
 import type { PendingEntry } from "@/hooks/useSyncQueue";
+import { isClosedElsewhere, type QueueItem } from "@/services/database/queueItems";
 import type { Labeled, SyncedItem } from "@/services/sync/queueQueries";
 import type { ReopenedWorkOrder } from "@/services/sync/reopenedWorkOrders";
 
 import { PendingItemCard, SyncedItemCard } from "./QueueItemCard";
 import { RefusedItemCard, type RefusalActions } from "./RefusedItemCard";
+import { ReopenedOrderNotice, type ReopenedOrderActions } from "./ReopenedOrderNotice";
 
 type QueueRow = { key: string } & (
   | { type: "title"; title: string }
+  | { type: "dismissAll"; items: QueueItem[] }
   | { type: "reopened"; workOrder: ReopenedWorkOrder }
   | { type: "refused" | "pending"; entry: PendingEntry }
   | { type: "synced"; item: Labeled<SyncedItem> }
@@ -41,6 +43,10 @@ function buildRows(
     })),
     ...buildEntryRows("refused"),
   ];
+  const dismissibleItems = pendingEntries.map(({ item }) => item).filter(isClosedElsewhere);
+  if (dismissibleItems.length > 1) {
+    refusedRows.push({ key: "dismissAll", type: "dismissAll", items: dismissibleItems });
+  }
 
   return [
     ...buildSection("Needs attention", refusedRows),
@@ -56,7 +62,7 @@ interface QueueListProps {
   reopenedWorkOrders: readonly ReopenedWorkOrder[];
   pendingEntries: readonly PendingEntry[];
   syncedItems: readonly Labeled<SyncedItem>[];
-  refusalActions: RefusalActions;
+  refusalActions: RefusalActions & ReopenedOrderActions;
   header: ReactElement;
   emptyState: ReactElement;
   onEndReached: () => void;
@@ -80,21 +86,19 @@ export function QueueList({
       case "title":
         return <SectionTitle>{row.title}</SectionTitle>;
       case "reopened":
-        return (
-          <Notice
-            tone="danger"
-            title={`Order ${formatWorkOrderNumber(row.workOrder)} must be closed again`}
-            message={row.workOrder.reason}
-            action={{
-              label: "Open order",
-              onPress: () => refusalActions.onOpenWorkOrder(row.workOrder.id),
-            }}
-          />
-        );
+        return <ReopenedOrderNotice workOrder={row.workOrder} {...refusalActions} />;
       case "refused":
         return <RefusedItemCard {...row.entry} {...refusalActions} />;
+      case "dismissAll":
+        return (
+          <Button
+            label={`Dismiss all ${row.items.length} that the server has kept`}
+            variant="text"
+            onPress={() => refusalActions.onDismiss(row.items)}
+          />
+        );
       case "pending":
-        return <PendingItemCard item={row.entry.item} />;
+        return <PendingItemCard item={row.entry.item} isBlocked={row.entry.isBlocked} />;
       case "synced":
         return <SyncedItemCard item={row.item} />;
     }

@@ -5,7 +5,7 @@ import { Button, Card, Icon, ProgressBar, Row, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import type { QueueSummary } from "@/hooks/useQueueSummary";
 import type { OrganizationSyncState } from "@/services/database/syncStates";
-import { formatDateTime } from "@/utils/formatDate";
+import { formatTimeOrDate } from "@/utils/formatDate";
 import { formatCount } from "@/utils/formatNumber";
 import { capitalizeFirstLetter, joinDetails } from "@/utils/formatText";
 
@@ -25,7 +25,9 @@ export function QueueSummaryCard({
   const nowMs = useNow();
   const hasItems = summary.pendingCount > 0;
   const lastSync =
-    lastSyncedAt === null ? "not synced yet" : `last synced ${formatDateTime(lastSyncedAt, nowMs)}`;
+    lastSyncedAt === null
+      ? "not synced yet"
+      : `last synced ${formatTimeOrDate(lastSyncedAt, nowMs)}`;
 
   return (
     <Card variant="hero">

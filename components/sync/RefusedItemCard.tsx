@@ -15,8 +15,8 @@ export interface RefusalActions {
   onOpenWorkOrder: (workOrderId: string) => void;
   onEditAsset: (assetId: string) => void;
   onUseExistingAsset: (item: QueueItem) => Promise<void>;
-  /** For an item that the server holds. It needs no confirmation. */
-  onDismiss: (item: QueueItem) => Promise<void>;
+  /** For items that the server holds, so it needs no confirmation. */
+  onDismiss: (items: readonly QueueItem[]) => Promise<void>;
   onRequestDiscard: (item: QueueItem) => void;
 }
 
@@ -69,7 +69,7 @@ function ClosedElsewhere({
         <Button
           label="Dismiss"
           variant="secondary"
-          onPress={() => onDismiss(item)}
+          onPress={() => onDismiss([item])}
           style={styles.button}
         />
       </Row>

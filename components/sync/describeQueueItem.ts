@@ -41,7 +41,10 @@ export function getDiscardWarning(item: QueueItem): string {
     return "The file is taken out of its order or asset, so that you can make it again.";
   }
   if (item.entity === "workOrder" && item.action === "create") {
-    return "The order and all the work done on it are deleted from this phone. This cannot be undone.";
+    return "The order, its follow-ups and all the work done on them are deleted from this phone. This cannot be undone.";
+  }
+  if (item.action === "create") {
+    return "The asset, its new orders and all the work done on them are deleted from this phone. This cannot be undone.";
   }
   return "This change is deleted from this phone and never sent. This cannot be undone.";
 }

@@ -20,8 +20,8 @@ import { useAnnouncement } from "./useAnnouncement";
 import { useColors } from "./useColors";
 import { useEntranceProgress } from "./useMotion";
 
-/** Keeps the back button and the header actions free. */
-const HEADER_CLEARANCE = 66;
+/** Keeps the header and the sync banner in view. */
+const HEADER_CLEARANCE = 106;
 const TOAST_DURATION_MS = 4000;
 const LONG_TOAST_DURATION_MS = 8000;
 

@@ -34,5 +34,6 @@ export { Touchable } from "./Touchable";
 export { useAnnouncement } from "./useAnnouncement";
 export { useColors } from "./useColors";
 export { useDiscardGuard } from "./useDiscardGuard";
+export { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 export { useIsMotionReduced } from "./useMotion";
 export { useRefreshControl } from "./useRefreshControl";

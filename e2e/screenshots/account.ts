@@ -4,11 +4,11 @@ import {
   inviteTechnician,
   openInvitation,
   openSettings,
-  pressButton,
   readMailedCode,
   waitForText,
 } from "../support/accountActions";
 import { readAuthenticator } from "../support/authenticator";
+import { pressButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 
 const LONG_NAME =

@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import { fillField, openSettings, pressButton, waitForText } from "../support/accountActions";
+import { fillField, openSettings, waitForText } from "../support/accountActions";
 import { createApiClient } from "../support/apiClient";
+import { pressButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { InspectionPage } from "../support/inspectionPage";
 

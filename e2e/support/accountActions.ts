@@ -2,9 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import { createApiClient } from "./apiClient";
 import type { ApiServer } from "./apiServer";
-
-export const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).last().click();
+import { pressButton } from "./controls";
 
 export const fillField = (page: Page, label: string, text: string) =>
   page.getByLabel(label, { exact: true }).last().fill(text);

@@ -159,6 +159,20 @@ describe("signing out", () => {
     expect(await findText(/All your work has been sent/)).toBeOnTheScreen();
   });
 
+  it("says that an order could not be closed when syncing first reopens it", async () => {
+    const { phone, woId, updateWorkOrder } = await createPhoneWithPendingWork();
+    await completeInspection(phone, woId);
+    await closeInspection(phone, woId);
+    await updateWorkOrder(woId, { flagged: true });
+    renderApp(phone);
+    await settingsScreen.choose("Sign out");
+    phone.device.network.isOffline = false;
+
+    await pressButton("Sync first");
+
+    expect(await findText(/1 order could not be closed/)).toBeOnTheScreen();
+  });
+
   it("says why syncing first failed", async () => {
     renderApp((await createPhoneWithPendingWork()).phone);
     await settingsScreen.choose("Sign out");

@@ -71,6 +71,18 @@ describe("pending work", () => {
     await waitForPhotoState(/1 attempt.*No answer from the server\. Next try in \d s\./);
   });
 
+  it("shows how much of a file has been uploaded", async () => {
+    const { phone } = await createOfflineWork();
+    await openQueue(phone);
+    await waitForPhotoState(/1 attempt/);
+    const itemId = (await phone.listQueue()).find((item) => item.entity === "media")!.id;
+
+    const upload = { itemId, sentBytes: 11_000_000, totalBytes: 18_000_000 };
+    act(() => phone.state.userSession.syncStore.setState({ upload }));
+
+    expect(syncQueueScreen.getItem("Photo")).toHaveTextContent(/11 of 18 MB/);
+  });
+
   it("sends at once on Retry now", async () => {
     const { phone } = await createOfflineWork();
     await openQueue(phone);
@@ -112,7 +124,7 @@ describe("pending work", () => {
 });
 
 describe("an order closed elsewhere", () => {
-  async function openQueueWithLateEdit() {
+  async function createLateEdit() {
     const { scenario, phone, woId, measureStep } = await createAssignedOrder();
     await completeInspection(phone, woId);
     await phone.sync();
@@ -120,18 +132,28 @@ describe("an order closed elsewhere", () => {
     await closeInspection(managerPhone, woId);
     await managerPhone.sync();
     await saveStepInputs(phone.workspace, measureStep, { voltage: "24" });
-    await openQueue(phone);
+    return { phone, woId };
   }
 
   it("shows the values that were not applied", async () => {
-    await openQueueWithLateEdit();
+    await openQueue((await createLateEdit()).phone);
 
     await findText("Order closed elsewhere");
     expect(screen.getByText("24 V")).toBeOnTheScreen();
   });
 
+  it("dismisses all of its items at once", async () => {
+    const { phone, woId } = await createLateEdit();
+    await saveStepInputs(phone.workspace, { woId, stepId: "restore" }, { remarks: "Late note" });
+    await openQueue(phone);
+
+    await pressButton(/Dismiss all 2/);
+
+    expect(await findText("Nothing to send")).toBeOnTheScreen();
+  });
+
   it("leaves the queue when it is dismissed", async () => {
-    await openQueueWithLateEdit();
+    await openQueue((await createLateEdit()).phone);
 
     await pressButton("Dismiss");
 
@@ -178,6 +200,30 @@ it("lists an order whose close was refused", async () => {
   await openQueue(phone);
 
   expect(await findText(/must be closed again/)).toBeOnTheScreen();
+});
+
+it("lets a former assignee dismiss the notice of a refused close", async () => {
+  const { scenario, phone, woId } = await createAssignedOrder();
+  await completeInspection(phone, woId);
+  await closeInspection(phone, woId);
+  const assigneeUid = scenario.team.secondTechnician.uid;
+  await scenario.updateWorkOrder(woId, { flagged: true, assigneeUid });
+  await openQueue(phone);
+  await findText(/someone else must close it/);
+
+  await pressButton("Dismiss");
+
+  await waitUntil(() => expect(screen.queryByText(/was not closed/)).toBeNull());
+});
+
+it("says that an item waits for a refused one", async () => {
+  const { phone, woId } = await createAssignedOrder();
+  await completeSteps(phone, woId, { stepCount: 1 });
+  phone.device.disk.documents.clear();
+
+  await openQueue(phone);
+
+  expect(await findText("Waits for an item that needs attention.")).toBeOnTheScreen();
 });
 
 it("offers to redo a photo whose file is gone", async () => {
