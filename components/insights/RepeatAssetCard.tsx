@@ -12,6 +12,8 @@ import { ExpandableRows } from "./ExpandableRows";
 import { FigureRow } from "./FigureRow";
 import { InsightCard, type OpenOrders } from "./InsightCard";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 function describeRanking({ repeatAssets, repeatAssetCount }: RepeatFailures): string {
   const definition = `Assets with ${MIN_REPEAT_FAILURE_COUNT} or more failures in this period.`;
   if (repeatAssetCount <= repeatAssets.length) return definition;
@@ -37,7 +39,8 @@ export function RepeatAssetCard({
       <ExpandableRows>
         {insights.repeatAssets.map(({ asset, failureCount, lastFailedAt }) => {
           const title = getAssetTitle(asset);
-          const description = joinDetails(asset.serial, `last ${formatDate(lastFailedAt, nowMs)}`);
+          const lastFailure = `last ${formatDate(lastFailedAt, nowMs)}`;
+          const description = joinDetails(asset.serial, lastFailure.replace(/ /g, NO_BREAK_SPACE));
           return (
             <FigureRow
               key={asset.id}
