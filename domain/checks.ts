@@ -32,13 +32,16 @@ export function getCheckResults(
   stepResults: readonly StepAnswers[],
 ): CheckResult[] {
   const answersByStepId = indexAnswersByStepId(stepResults);
-  return steps.flatMap((step, stepIndex) =>
-    step.fields.filter(isCheckField).flatMap((field) => {
-      const value = answersByStepId.get(step.id)?.values[field.id];
-      if (value === undefined) return [];
-      return [{ step, stepIndex, field, value, isFailed: isFailingValue(field, value) }];
-    }),
-  );
+  const checks: CheckResult[] = [];
+  for (const [stepIndex, step] of steps.entries()) {
+    const values = answersByStepId.get(step.id)?.values ?? {};
+    for (const field of step.fields.filter(isCheckField)) {
+      const value = values[field.id];
+      if (value === undefined) continue;
+      checks.push({ step, stepIndex, field, value, isFailed: isFailingValue(field, value) });
+    }
+  }
+  return checks;
 }
 
 export function getFailedChecks(

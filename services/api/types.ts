@@ -24,6 +24,7 @@ export type ShareLink = Schemas["ShareLink"];
 export type SignInResult = Schemas["SignInResult"];
 export type Signature = Schemas["Signature"];
 export type StepResult = Schemas["StepResult"];
+export type StepResultReceipt = Schemas["StepResultReceipt"];
 export type StepResultWrite = Schemas["StepResultWrite"];
 export type StoredMedia = Schemas["StoredMedia"];
 export type TokenPair = Schemas["TokenPair"];

@@ -37,3 +37,10 @@ export function applyWrite(context: WriteContext, write: BatchWrite): BatchResul
   if (isFinal) resultsByIdempotencyKey.set(key, result);
   return result;
 }
+
+export function replaceWithReceipt(result: BatchResult, write: BatchWrite): BatchResult {
+  if (write.entity !== "stepResult" || result.stepResult?.values !== write.body.values)
+    return result;
+  const { woId, stepId, values, ...stepResultReceipt } = result.stepResult;
+  return { status: result.status, stepResultReceipt };
+}

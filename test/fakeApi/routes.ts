@@ -5,7 +5,7 @@ import { getMediaPath, type MediaContentType } from "@/domain/media";
 import { canCreateShareToken, canManage } from "@/domain/permissions";
 import type { BatchWrite } from "@/services/api/types";
 
-import { applyWrite } from "./applyWrite";
+import { applyWrite, replaceWithReceipt } from "./applyWrite";
 import type { FakeApi } from "./fakeApi";
 import { createForbiddenError, createJsonResponse, HttpError, type RouteInput } from "./http";
 import { listChanges } from "./listChanges";
@@ -63,9 +63,13 @@ export function addSyncRoutes(api: FakeApi) {
   addPutRoute("evidence", "evidence/{id}");
 
   router.add("POST /orgs/{org}/batch", async (input) => {
-    const { writes }: { writes: BatchWrite[] } = await input.request.json();
+    const { writes, preferReceipts }: { writes: BatchWrite[]; preferReceipts?: boolean } =
+      await input.request.json();
     const context = authorize(input);
-    const results = writes.map((write) => applyWrite(context, write));
+    const results = writes.map((write) => {
+      const result = applyWrite(context, write);
+      return preferReceipts ? replaceWithReceipt(result, write) : result;
+    });
     return { results, serverTime: new Date(context.nowMs).toISOString() };
   });
   router.add("GET /orgs/{org}/changes", (input) => {

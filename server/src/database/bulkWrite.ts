@@ -5,8 +5,9 @@ import { escapeIdentifier, type PoolClient } from "pg";
 
 /** Rows for one table, to pass to `executeBulkWrites`. */
 export interface BulkWrite {
-  rows: readonly object[];
-  buildSql(parameterNumber: number): string;
+  rowCount: number;
+  /** Returns the statement. It passes each value to `addParameter`, which returns its placeholder. */
+  buildSql(addParameter: (value: string) => string, serialize: (value: unknown) => string): string;
 }
 
 const statementNamesByText = new Map<string, string>();
@@ -22,44 +23,77 @@ function buildConflictClause(columns: PgColumn[], keyColumns: PgColumn[]): strin
   return `on conflict (${keyColumns.map(getSqlName).join()}) do update set ${assignments.join()}`;
 }
 
-/** With `upsertKey`, a row replaces the stored row that has the same key. */
+/**
+ * With `upsertKey`, a row replaces the stored row that has the same key.
+ *
+ * The rows travel as one JSON parameter, because Drizzle's insert builds SQL and a parameter for
+ * every value. Each `json` column travels apart, one value a line: inside the rows, PostgreSQL would
+ * parse it three times.
+ */
 export function defineBulkWrite<Table extends PgTable>(
   table: Table,
   upsertKey?: PgColumn[],
 ): (rows: readonly Required<Table["$inferInsert"]>[]) => BulkWrite {
-  const tableName = getTableName(table);
   const columns = Object.values(getTableColumns(table)).filter(
     (column) => !column.generatedIdentity,
   );
-  const columnList = columns.map(getSqlName).join();
-  const fieldList = columns
+  const jsonColumns = columns.filter((column) => column.dataType === "json");
+  const plainColumns = columns.filter((column) => column.dataType !== "json");
+  const plainFields = plainColumns.map((column) => column.name);
+  const plainFieldList = plainColumns
     .map((column) => `${escapeIdentifier(column.name)} ${column.getSQLType()}`)
     .join();
+  const columnList = [...plainColumns, ...jsonColumns].map(getSqlName).join();
+  const selectList = [
+    ...plainColumns.map(getSqlName),
+    ...jsonColumns.map((column) => `nullif(${getSqlName(column)}, 'null')::json`),
+  ].join();
   const conflictClause = upsertKey ? buildConflictClause(columns, upsertKey) : "";
 
-  function buildSql(parameterNumber: number): string {
-    return `insert into ${tableName} (${columnList})
-      select * from json_to_recordset($${parameterNumber}) as input(${fieldList}) ${conflictClause}`;
-  }
-
-  return (rows) => ({ rows, buildSql });
+  return (rows: readonly Record<string, unknown>[]) => ({
+    rowCount: rows.length,
+    buildSql(addParameter, serialize) {
+      const plainRows = addParameter(JSON.stringify(rows, plainFields));
+      const sources = [
+        `json_to_recordset(${plainRows}) as (${plainFieldList})`,
+        ...jsonColumns.map(({ name }) => {
+          const lines = rows.map((row) => serialize(row[name])).join("\n");
+          return `string_to_table(${addParameter(lines)}, chr(10))`;
+        }),
+      ];
+      return `insert into ${getTableName(table)} (${columnList})
+        select ${selectList} from rows from (${sources.join()}) as input(${columnList})
+        ${conflictClause}`;
+    },
+  });
 }
 
 /**
  * Writes any number of rows to several tables with one prepared statement, whose foreign keys are
- * checked at its end. Each table's rows travel as one JSON parameter; Drizzle's insert builds SQL
- * and a parameter for every value, which is many times slower.
+ * checked at its end.
  */
 export async function executeBulkWrites(
   client: PoolClient,
   allWrites: readonly BulkWrite[],
 ): Promise<void> {
-  const writes = allWrites.filter(({ rows }) => rows.length > 0);
+  const writes = allWrites.filter(({ rowCount }) => rowCount > 0);
   if (writes.length === 0) return;
 
-  const clauses = writes.map((write, index) => `write_${index} as (${write.buildSql(index + 1)})`);
+  const values: string[] = [];
+  const addParameter = (value: string): string => `$${values.push(value)}`;
+  // The values of a step are in its result, its audit event and its idempotency record.
+  const jsonByValue = new Map<unknown, string>();
+  function serializeOnce(value: unknown): string {
+    const json = jsonByValue.get(value) ?? JSON.stringify(value ?? null);
+    jsonByValue.set(value, json);
+    return json;
+  }
+
+  const clauses = writes.map(
+    (write, index) => `write_${index} as (${write.buildSql(addParameter, serializeOnce)})`,
+  );
   const text = `with ${clauses.join()} select`;
   const name = statementNamesByText.get(text) ?? `bulk_write_${statementNamesByText.size}`;
   statementNamesByText.set(text, name);
-  await client.query({ name, text, values: writes.map(({ rows }) => JSON.stringify(rows)) });
+  await client.query({ name, text, values });
 }

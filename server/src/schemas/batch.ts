@@ -42,7 +42,17 @@ export const batchRequestSchema = z.object({
   writes: z
     .array(z.unknown().openapi({ allOf: [{ $ref: "#/components/schemas/BatchWrite" }] }))
     .max(LIMITS.batchWriteCount),
+  preferReceipts: z.boolean().optional().openapi({
+    description: "Lets the server answer a step result that it stored as sent with a receipt.",
+  }),
 });
+
+const stepResultReceiptSchema = z
+  .object(stepResultSchema.shape)
+  .omit({ woId: true, stepId: true, values: true })
+  .openapi("StepResultReceipt", {
+    description: "In place of `stepResult`: the stored record, less what the write itself holds.",
+  });
 
 export const batchResultSchema = z
   .object({
@@ -50,6 +60,7 @@ export const batchResultSchema = z
     asset: assetSchema.optional(),
     workOrder: workOrderSchema.optional(),
     stepResult: stepResultSchema.optional(),
+    stepResultReceipt: stepResultReceiptSchema.optional(),
     evidence: evidenceSchema.optional(),
     error: errorSchema.optional(),
   })

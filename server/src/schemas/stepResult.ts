@@ -19,8 +19,9 @@ function isFieldValue(value: unknown): boolean {
 
 function isStepValues(values: unknown): boolean {
   if (typeof values !== "object" || values === null || Array.isArray(values)) return false;
-  return Object.entries(values).every(
-    ([fieldId, value]) => CHECKLIST_ITEM_ID_PATTERN.test(fieldId) && isFieldValue(value),
+  return (
+    Object.keys(values).every((fieldId) => CHECKLIST_ITEM_ID_PATTERN.test(fieldId)) &&
+    Object.values(values).every(isFieldValue)
   );
 }
 

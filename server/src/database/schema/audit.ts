@@ -1,5 +1,7 @@
 import { bigint, index, json, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
+import type { StepValues } from "@domain/checklist";
+
 import type { AuditEvent } from "../../schemas/auditEvent";
 import type { BatchResult } from "../../schemas/batch";
 import { createOrganizationPolicy, isoTimestamp } from "./columns";
@@ -34,6 +36,8 @@ export const idempotencyRecords = pgTable(
     /** Identifies the written record, to detect a key that is reused for another record. */
     target: text().notNull(),
     result: json().$type<BatchResult>().notNull(),
+    /** The `values` of the result's step result, kept apart so that they are serialized only once. */
+    stepValues: json().$type<StepValues>(),
     createdAt: isoTimestamp().notNull(),
   },
   (table) => [

@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import {
   customType,
   index,
@@ -14,6 +14,11 @@ export const isoTimestamp = customType<{ data: string; driverData: string }>({
   dataType: () => "timestamp(3) with time zone",
   fromDriver: (value) => new Date(value).toISOString(),
 });
+
+/** Formats an `isoTimestamp` column inside a query, as `Date.toISOString` does. */
+export function formatIsoTimestamp(column: AnyPgColumn): SQL<string> {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
 
 export const RESTRICTED_ROLE = "torquemark_app";
 

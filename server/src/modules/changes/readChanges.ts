@@ -15,7 +15,7 @@ import {
 } from "./cursor";
 import { readDelta } from "./readDelta";
 import { SCAN_READERS } from "./readScan";
-import { EMPTY_RECORDS, type PageRecords } from "./records";
+import { EMPTY_RECORDS, type PageRecords, type RawChangesPage } from "./records";
 import { selectCurrentTemplates, selectReferenceData } from "./referenceData";
 
 interface Page {
@@ -95,7 +95,7 @@ async function readEpoch({ db, orgId }: OrganizationTransaction): Promise<string
 export async function readChanges(
   transaction: OrganizationTransaction,
   since: string | undefined,
-): Promise<ChangesPage> {
+): Promise<RawChangesPage> {
   const cursor = since ? decodeCursor(since, transaction.orgId) : null;
   const epoch = await readEpoch(transaction);
   // A cursor ahead of the counter reveals a restore that did not start a new epoch.

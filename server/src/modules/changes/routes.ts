@@ -11,6 +11,7 @@ import {
 } from "../../http/router";
 import { changesPageSchema } from "../../schemas/changes";
 import { readChanges } from "./readChanges";
+import { serializePage } from "./records";
 
 export const changeRoutes = createRouter();
 
@@ -35,6 +36,7 @@ changeRoutes.openapi(
       getAccess(c, c.req.valid("param").org),
       (transaction) => readChanges(transaction, c.req.valid("query").since),
     );
-    return c.json(page, 200);
+    // The route's types accept only `c.json`, which would serialize the text again.
+    return c.body(serializePage(page), 200, { "Content-Type": "application/json" }) as never;
   },
 );

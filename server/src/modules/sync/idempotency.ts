@@ -31,6 +31,22 @@ function isFinalResult({ status, error }: BatchResult): boolean {
   return status === 200 || error?.code === SYNC_ERROR_CODES.orderClosed;
 }
 
+type StoredResult = Pick<IdempotencyRecord, "result" | "stepValues">;
+
+function toStoredResult(result: BatchResult): StoredResult {
+  const { stepResult } = result;
+  if (!stepResult) return { result, stepValues: null };
+  return {
+    result: { ...result, stepResult: { ...stepResult, values: {} } },
+    stepValues: stepResult.values,
+  };
+}
+
+function fromStoredResult({ result, stepValues }: StoredResult): BatchResult {
+  if (!result.stepResult || !stepValues) return result;
+  return { ...result, stepResult: { ...result.stepResult, values: stepValues } };
+}
+
 /** The transaction holds the organization's lock, so a concurrent replay waits and then hits. */
 export async function loadIdempotencyLog(
   { db, orgId, actor, now }: OrganizationWriteTransaction,
@@ -49,12 +65,13 @@ export async function loadIdempotencyLog(
 
       const target = getTarget(write);
       const firstRecord = recordsByKey.get(key);
-      if (firstRecord)
-        return firstRecord.target === target ? firstRecord.result : KEY_REUSED_RESULT;
+      if (firstRecord) {
+        return firstRecord.target === target ? fromStoredResult(firstRecord) : KEY_REUSED_RESULT;
+      }
 
       const result = apply();
       if (isFinalResult(result)) {
-        const record = { orgId, uid: actor.uid, key, target, result, createdAt };
+        const record = { orgId, uid: actor.uid, key, target, createdAt, ...toStoredResult(result) };
         recordsByKey.set(key, record);
         newRecords.push(record);
       }

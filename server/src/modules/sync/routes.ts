@@ -13,6 +13,7 @@ import {
 } from "../../http/router";
 import { batchRequestSchema, batchResponseSchema, batchWriteSchema } from "../../schemas/batch";
 import { applyWrites, toRefusal } from "./applyWrites";
+import { replaceWithReceipts } from "./receipts";
 
 export const batchRoutes = createRouter();
 
@@ -32,17 +33,17 @@ batchRoutes.openapi(
   }),
   async (c) => {
     const { dependencies } = c.var;
-    const parsedWrites = c.req
-      .valid("json")
-      .writes.map((write) => batchWriteSchema.safeParse(write));
+    const { writes, preferReceipts } = c.req.valid("json");
+    const parsedWrites = writes.map((write) => batchWriteSchema.safeParse(write));
     const validWrites = parsedWrites.flatMap(({ data }) => data ?? []);
 
-    const results = await runOrganizationWrite(
+    const fullResults = await runOrganizationWrite(
       dependencies,
       getAccess(c, c.req.valid("param").org),
       (transaction) => applyWrites(transaction, validWrites),
     );
 
+    const results = preferReceipts ? replaceWithReceipts(fullResults, validWrites) : fullResults;
     parsedWrites.forEach(({ error }, index) => {
       if (error) results.splice(index, 0, toRefusal(createValidationError(error)));
     });

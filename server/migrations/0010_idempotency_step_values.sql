@@ -1,0 +1,1 @@
+ALTER TABLE "idempotency_records" ADD COLUMN "step_values" json;
