@@ -16,3 +16,9 @@ export function groupByKey<Item, Key>(
 export function getDistinctValues<Value>(values: readonly (Value | null | undefined)[]): Value[] {
   return [...new Set(values)].filter((value) => value !== null && value !== undefined);
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkLength: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkLength) }, (_, index) =>
+    items.slice(index * chunkLength, (index + 1) * chunkLength),
+  );
+}

@@ -17,7 +17,11 @@ export interface Transaction extends Reader {
 /** One connection behind a mutex. A callback must not call `read` or `write` again. */
 export interface Database {
   read<Result>(callback: (reader: Reader) => Promise<Result>): Promise<Result>;
-  write<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** An urgent write waits only for the transaction that is running, and for other urgent ones. */
+  write<Result>(
+    callback: (transaction: Transaction) => Promise<Result>,
+    options?: { isUrgent: boolean },
+  ): Promise<Result>;
   /** Calls `listener` after each transaction that changed a row. */
   subscribe(listener: () => void): Unsubscribe;
   close(): Promise<void>;
@@ -77,7 +81,7 @@ function createDatabase(connection: SqliteConnection): Database {
   return {
     read: (callback) => mutex.runExclusive(() => callback(reader)),
 
-    async write(callback) {
+    async write(callback, options) {
       let changeCount = 0;
       const transaction: Transaction = {
         ...reader,
@@ -86,8 +90,9 @@ function createDatabase(connection: SqliteConnection): Database {
           changeCount += result.changeCount;
         },
       };
-      const result = await mutex.runExclusive(() =>
-        runInTransaction(connection, () => callback(transaction)),
+      const result = await mutex.runExclusive(
+        () => runInTransaction(connection, () => callback(transaction)),
+        options?.isUrgent ? 1 : 0,
       );
       if (changeCount > 0) listeners.forEach((listener) => listener());
       return result;

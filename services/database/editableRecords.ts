@@ -81,8 +81,28 @@ export function saveServerRecords<Value extends EditableRecord>(
     (values) => `
       INSERT INTO ${table.name} (id, revision, server_data) ${values}
       ON CONFLICT (id) DO UPDATE SET revision = excluded.revision, server_data = excluded.server_data
-      WHERE excluded.revision >= revision`,
+      WHERE excluded.revision >= revision AND server_data IS NOT excluded.server_data`,
     records.map((record) => [table.getId(record), record.revision, serializeRecord(table, record)]),
+  );
+}
+
+/**
+ * Turns local copies that the server stored as they are into server copies. `receiptsById` holds
+ * the fields that the server set. An older revision is ignored, as in `saveServerRecords`.
+ */
+export function promoteLocalRecords<Value extends EditableRecord>(
+  transaction: Transaction,
+  table: EditableTable<Value>,
+  receiptsById: Record<string, Partial<Value> & EditableRecord>,
+): Promise<void> {
+  return transaction.run(
+    `UPDATE ${table.name} AS record SET
+       server_data = iif(receipt.value ->> 'revision' >= revision,
+         json_patch(local_data, receipt.value), server_data),
+       revision = max(revision, receipt.value ->> 'revision'),
+       local_data = NULL
+     FROM json_each(?) AS receipt WHERE record.id = receipt.key AND local_data IS NOT NULL`,
+    [JSON.stringify(receiptsById)],
   );
 }
 

@@ -1,6 +1,7 @@
 import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from "@/domain/backoff";
 import { SYNC_ERROR_CODES } from "@/domain/errorCodes";
 import type { ApiError } from "@/services/api/apiError";
+import { getDistinctValues } from "@/utils/collections";
 
 import type { Reader, Transaction } from "./database";
 import { deleteQueueItems, selectQueueItems, type QueueItem } from "./queueItems";
@@ -41,17 +42,22 @@ export async function findDueUpload(
   return item ?? null;
 }
 
-/** Lists the record items that wait for nothing, oldest first. */
+/**
+ * Lists the record items that wait for nothing, oldest first. The items of one order, and those of
+ * all assets, must arrive in order, so they also wait while one of them is in `itemsInFlight`.
+ */
 export function listDueRecordItems(
   reader: Reader,
   { orgId, cutoffMs, nowMs }: DueFilter,
+  itemsInFlight: readonly QueueItem[],
   limit: number,
 ): Promise<QueueItem[]> {
+  const busyOrderIds = getDistinctValues(itemsInFlight.map((item) => item.woId ?? ""));
   return selectQueueItems(
     reader,
-    `${IS_DUE} AND entity <> 'media' AND ${HAS_NO_PENDING_PREREQUISITE}
-     AND ${IS_NOT_AN_EARLY_CLOSE} ORDER BY id LIMIT ?`,
-    [orgId, cutoffMs, nowMs, limit],
+    `${IS_DUE} AND entity <> 'media' AND coalesce(wo_id, '') NOT IN ${LIST}
+     AND ${HAS_NO_PENDING_PREREQUISITE} AND ${IS_NOT_AN_EARLY_CLOSE} ORDER BY id LIMIT ?`,
+    [orgId, cutoffMs, nowMs, toList(busyOrderIds), limit],
   );
 }
 

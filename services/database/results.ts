@@ -3,7 +3,7 @@ import { groupByKey } from "@/utils/collections";
 
 import type { Reader, Transaction } from "./database";
 import { getStepResultId } from "./editableRecords";
-import { LIST, selectRecords, toList } from "./sql";
+import { insertRows, LIST, selectRecords, toList } from "./sql";
 
 export interface TypedInput {
   woId: string;
@@ -24,20 +24,31 @@ export interface WorkOrderResults {
 export async function listTypedInputs(
   reader: Reader,
   woIds: readonly string[],
+  { isRejectedOnly = false } = {},
 ): Promise<TypedInput[]> {
   const rows = await reader.getAll<TypedInput>(
     `SELECT wo_id AS woId, step_id AS stepId, field_id AS fieldId, text, is_rejected AS isRejected
-     FROM typed_inputs WHERE wo_id IN ${LIST}`,
+     FROM typed_inputs WHERE wo_id IN ${LIST} ${isRejectedOnly ? "AND is_rejected = 1" : ""}`,
     [toList(woIds)],
   );
   return rows.map((row) => ({ ...row, isRejected: Boolean(row.isRejected) }));
 }
 
-export function saveTypedInput(transaction: Transaction, input: TypedInput): Promise<void> {
-  return transaction.run(
-    `INSERT OR REPLACE INTO typed_inputs (wo_id, step_id, field_id, text, is_rejected)
-     VALUES (?, ?, ?, ?, ?)`,
-    [input.woId, input.stepId, input.fieldId, input.text, Number(input.isRejected)],
+export function saveTypedInputs(
+  transaction: Transaction,
+  inputs: readonly TypedInput[],
+): Promise<void> {
+  return insertRows(
+    transaction,
+    (values) =>
+      `INSERT OR REPLACE INTO typed_inputs (wo_id, step_id, field_id, text, is_rejected) ${values}`,
+    inputs.map(({ woId, stepId, fieldId, text, isRejected }) => [
+      woId,
+      stepId,
+      fieldId,
+      text,
+      Number(isRejected),
+    ]),
   );
 }
 
@@ -54,7 +65,7 @@ async function listStepResults(
 ): Promise<LocalStepResult[]> {
   const sql = `SELECT data FROM step_results WHERE wo_id IN ${LIST}`;
   const stepResults = await selectRecords<StepResult>(reader, sql, [toList(woIds)]);
-  const rejectedInputs = (await listTypedInputs(reader, woIds)).filter((input) => input.isRejected);
+  const rejectedInputs = await listTypedInputs(reader, woIds, { isRejectedOnly: true });
   const rejectedInputsByResultId = groupByKey(rejectedInputs, getStepResultId);
 
   return stepResults.map((stepResult) => {

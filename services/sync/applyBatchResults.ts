@@ -1,12 +1,13 @@
 import { SYNC_ERROR_CODES } from "@/domain/errorCodes";
 import { createResponseError, type ApiError } from "@/services/api/apiError";
-import type { BatchResult } from "@/services/api/types";
+import type { BatchResult, StepResultReceipt } from "@/services/api/types";
 import { deleteCloseAttempt } from "@/services/database/closeAttempts";
 import type { Transaction } from "@/services/database/database";
 import {
   ASSETS,
   clearLocalRecords,
   EVIDENCE,
+  promoteLocalRecords,
   saveServerRecords,
   STEP_RESULTS,
   WORK_ORDERS,
@@ -14,7 +15,7 @@ import {
 import { getUnchangedItemIds, markFailed, markSynced } from "@/services/database/queueDelivery";
 import type { QueueItem } from "@/services/database/queueItems";
 import { withdrawClose } from "@/services/workOrders/closeCommands";
-import { rebuildWorkOrders } from "@/services/workOrders/rebuildWorkOrders";
+import { rebuildWorkOrders, updateListing } from "@/services/workOrders/rebuildWorkOrders";
 import { markDetailLoaded } from "@/services/workOrders/workOrderDetail";
 import type { UserContext } from "@/services/workspace";
 import { getDistinctValues } from "@/utils/collections";
@@ -24,6 +25,10 @@ interface AnsweredBatch {
   /** In the order of `items`. */
   results: readonly BatchResult[];
   serverTime: string;
+}
+
+function getWorkOrderIds(items: readonly QueueItem[]): string[] {
+  return getDistinctValues(items.map((item) => item.woId));
 }
 
 /** Returns the records of these items to their server copy. Work orders are rebuilt instead. */
@@ -77,8 +82,9 @@ export async function applyBatchResults(
 ): Promise<void> {
   const unchangedItemIds = await getUnchangedItemIds(transaction, items);
   const syncedItems: QueueItem[] = [];
+  const receiptsById: Record<string, StepResultReceipt> = {};
 
-  for (const [index, { status, error }] of results.entries()) {
+  for (const [index, { status, error, stepResultReceipt }] of results.entries()) {
     const item = items[index];
     if (!item) continue;
 
@@ -88,14 +94,17 @@ export async function applyBatchResults(
       if (isUnchanged) await applyFailure(transaction, context, item, apiError);
     } else if (isUnchanged) {
       syncedItems.push(item);
+      if (stepResultReceipt) receiptsById[item.entityId] = stepResultReceipt;
     } else if (item.entity === "asset") {
       // The asset now exists, so its orders need not wait for the newer edit.
       await transaction.run("UPDATE queue_items SET action = 'update' WHERE id = ?", [item.id]);
     }
   }
 
+  const hasNoReceipt = (item: QueueItem): boolean => !(item.entityId in receiptsById);
+  await promoteLocalRecords(transaction, STEP_RESULTS, receiptsById);
   await saveReturnedRecords(transaction, results);
-  await clearLocalCopies(transaction, syncedItems);
+  await clearLocalCopies(transaction, syncedItems.filter(hasNoReceipt));
   await markSynced(
     transaction,
     syncedItems.map((item) => item.id),
@@ -106,9 +115,7 @@ export async function applyBatchResults(
     await markDetailLoaded(transaction, entityId);
     await deleteCloseAttempt(transaction, entityId);
   }
-  await rebuildWorkOrders(
-    transaction,
-    context.uid,
-    getDistinctValues(items.map((item) => item.woId)),
-  );
+  // A receipt leaves the values on the phone as they are, and so all that is derived from them.
+  await rebuildWorkOrders(transaction, context.uid, getWorkOrderIds(items.filter(hasNoReceipt)));
+  await updateListing(transaction, getWorkOrderIds(items));
 }

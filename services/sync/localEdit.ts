@@ -19,7 +19,8 @@ export async function commitEdit<Result>(
   callback: (edit: LocalEdit) => Promise<Result>,
 ): Promise<Result> {
   const { uid, device, database } = context;
-  const result = await database.write(async (transaction) => {
+
+  async function runEdit(transaction: Transaction): Promise<Result> {
     const nowMs = await getCorrectedTime(transaction, device.getTime());
     const enqueue = (item: NewQueueItem): Promise<void> =>
       saveQueueItem(transaction, item, {
@@ -27,7 +28,9 @@ export async function commitEdit<Result>(
         createdAt: new Date(nowMs).toISOString(),
       });
     return callback({ uid, transaction, nowMs, enqueue });
-  });
+  }
+
+  const result = await database.write(runEdit, { isUrgent: true });
   context.requestSync();
   return result;
 }

@@ -20,7 +20,7 @@ import type { OrganizationContext } from "@/services/workspace";
 import { getDistinctValues } from "@/utils/collections";
 
 import { forgetServerData } from "./forgetServerData";
-import { saveServerTime } from "./serverClock";
+import { saveServerTime, type RoundTrip } from "./serverClock";
 import { SYNC_REQUEST_TIMEOUT_MS } from "./syncErrors";
 
 /** Lists the orders of a page about which the phone holds more than the server's copy. */
@@ -65,21 +65,46 @@ async function applyPage(
   await saveSyncPosition(transaction, orgId, page);
 }
 
-/** Downloads the next page of changes, and commits it together with its cursor. */
-export async function pullPage(context: OrganizationContext): Promise<ChangesPage> {
-  const { orgId, device, api, database } = context;
-  const { cursor } = await database.read((reader) => getSyncState(reader, orgId));
+interface ReceivedPage {
+  page: ChangesPage;
+  roundTrip: RoundTrip;
+}
+
+async function downloadPage(
+  { orgId, device, api }: OrganizationContext,
+  cursor: string | null,
+): Promise<ReceivedPage> {
+  const sentAtMs = device.getTime();
   const page = await api.request("get", "/orgs/{org}/changes", {
     params: { org: orgId },
     query: { since: cursor ?? undefined },
     timeoutMs: SYNC_REQUEST_TIMEOUT_MS,
   });
   if (typeof page.cursor !== "string") throw createTransientError("unexpected_response");
+  return { page, roundTrip: { sentAtMs, receivedAtMs: device.getTime() } };
+}
 
-  const receivedAtMs = device.getTime();
-  await database.write(async (transaction) => {
-    await saveServerTime(transaction, page.serverTime, receivedAtMs);
-    await applyPage(transaction, context, page);
-  });
-  return page;
+/**
+ * Returns a function that pulls the page after `storedCursor`, then the one after that, and so on.
+ * It commits each page together with its cursor, while the following page downloads.
+ */
+export function createPagePuller(
+  context: OrganizationContext,
+  storedCursor: string | null,
+): () => Promise<ChangesPage> {
+  let cursor = storedCursor;
+  let earlyDownload: Promise<ReceivedPage | null> | null = null;
+
+  return async () => {
+    const { page, roundTrip } = (await earlyDownload) ?? (await downloadPage(context, cursor));
+    cursor = page.cursor;
+    // When an early download fails, the next call repeats it and reports the error.
+    earlyDownload = page.hasMore ? downloadPage(context, cursor).catch(() => null) : null;
+
+    await context.database.write(async (transaction) => {
+      await saveServerTime(transaction, page.serverTime, roundTrip);
+      await applyPage(transaction, context, page);
+    });
+    return page;
+  };
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from "@/domain/limits";
 import { createTransientError } from "@/services/api/apiError";
 import type { BatchWrite } from "@/services/api/types";
+import type { Transaction } from "@/services/database/database";
 import { listDueRecordItems, markFailed, markSyncing } from "@/services/database/queueDelivery";
 import type { QueueItem } from "@/services/database/queueItems";
 import type { OrganizationContext } from "@/services/workspace";
@@ -11,6 +12,9 @@ import { isItemError, SYNC_REQUEST_TIMEOUT_MS } from "./syncErrors";
 
 /** A character takes at most 3 bytes, which keeps a batch under `LIMITS.jsonBodyBytes`. */
 const MAX_BATCH_CHARACTER_COUNT = 1_000_000;
+
+/** While the server applies one batch, the phone stores the results of another and sends the next. */
+const CONCURRENT_BATCH_COUNT = 2;
 
 /** Failures of a whole request that one of its items, or its size, may have caused. */
 const ISOLATING_ERROR_CODES = ["server_error", "timeout", "too_large"];
@@ -56,17 +60,18 @@ function toBatchWrite(item: QueueItem): BatchWrite {
 
 async function sendBatch(context: OrganizationContext, items: QueueItem[]): Promise<void> {
   const { orgId, device, api, database } = context;
+  const sentAtMs = device.getTime();
   try {
     const { results, serverTime } = await api.request("post", "/orgs/{org}/batch", {
       params: { org: orgId },
-      body: { writes: items.map(toBatchWrite) },
+      body: { writes: items.map(toBatchWrite), preferReceipts: true },
       timeoutMs: SYNC_REQUEST_TIMEOUT_MS,
     });
     if (results?.length !== items.length) throw createTransientError("unexpected_response");
 
     const receivedAtMs = device.getTime();
     await database.write(async (transaction) => {
-      await saveServerTime(transaction, serverTime, receivedAtMs);
+      await saveServerTime(transaction, serverTime, { sentAtMs, receivedAtMs });
       await applyBatchResults(transaction, context, { items, results, serverTime });
     });
   } catch (error) {
@@ -81,17 +86,32 @@ async function sendBatch(context: OrganizationContext, items: QueueItem[]): Prom
 export async function pushRecords(context: OrganizationContext): Promise<void> {
   const { orgId, device, database } = context;
   const cutoffMs = device.getTime();
+  const batchesInFlight = new Set<QueueItem[]>();
 
-  for (;;) {
-    const items = await database.write(async (transaction) => {
-      const filter = { orgId, cutoffMs, nowMs: device.getTime() };
-      const batch = selectBatch(
-        await listDueRecordItems(transaction, filter, LIMITS.batchWriteCount),
-      );
-      await markSyncing(transaction, batch);
-      return batch;
-    });
-    if (items.length === 0) return;
-    await sendBatch(context, items);
+  async function takeBatch(transaction: Transaction): Promise<QueueItem[]> {
+    const filter = { orgId, cutoffMs, nowMs: device.getTime() };
+    const itemsInFlight = [...batchesInFlight].flat();
+    const batch = selectBatch(
+      await listDueRecordItems(transaction, filter, itemsInFlight, LIMITS.batchWriteCount),
+    );
+    if (batch.length === 0) return batch;
+    await markSyncing(transaction, batch);
+    batchesInFlight.add(batch);
+    return batch;
   }
+
+  async function sendDueBatches(): Promise<void> {
+    for (;;) {
+      const batch = await database.write(takeBatch);
+      if (batch.length === 0) return;
+      // After an error the batch stays in the set, so that nothing overtakes it.
+      await sendBatch(context, batch);
+      batchesInFlight.delete(batch);
+    }
+  }
+
+  // Every sender ends before an error is thrown, so that none runs into the next sync.
+  const senders = Array.from({ length: CONCURRENT_BATCH_COUNT }, sendDueBatches);
+  await Promise.allSettled(senders);
+  await Promise.all(senders);
 }

@@ -7,7 +7,7 @@ import type { SyncStore } from "@/stores/syncStore";
 import { getDistinctValues } from "@/utils/collections";
 
 import { prefetchMedia } from "./prefetchMedia";
-import { pullPage } from "./pullChanges";
+import { createPagePuller } from "./pullChanges";
 import { pushRecords } from "./pushRecords";
 import { pushUploads } from "./pushUploads";
 import { isPauseError } from "./syncErrors";
@@ -24,9 +24,10 @@ async function syncOrganization(
   syncStore: SyncStore,
 ): Promise<boolean> {
   const { uid, orgId, database } = context;
-  const { pauseCode } = await database.read((reader) => getSyncState(reader, orgId));
+  const { cursor, pauseCode } = await database.read((reader) => getSyncState(reader, orgId));
+  const pullPage = createPagePuller(context, cursor);
   // A paused organization sends nothing until a pull has proved that access is back.
-  if (pauseCode !== null) await pullPage(context);
+  if (pauseCode !== null) await pullPage();
 
   let isAccountStale = pauseCode !== null;
   let hasMore = true;
@@ -34,7 +35,7 @@ async function syncOrganization(
   while (hasMore) {
     await pushUploads(context, (upload) => syncStore.setState({ upload }));
     await pushRecords(context);
-    const page = await pullPage(context);
+    const page = await pullPage();
     syncStore.setState({ isOffline: false });
     isAccountStale ||= page.organization !== null || page.members.some((item) => item.uid === uid);
     hasMore = page.hasMore;

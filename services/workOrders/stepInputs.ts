@@ -8,7 +8,7 @@ import {
   saveLocalRecords,
   STEP_RESULTS,
 } from "@/services/database/editableRecords";
-import { saveTypedInput } from "@/services/database/results";
+import { saveTypedInputs, type TypedInput } from "@/services/database/results";
 import type { OrganizationContext } from "@/services/workspace";
 
 import { getStep, type Inspection } from "./inspection";
@@ -77,6 +77,7 @@ export function saveStepInputs(
     const step = getStep(edit.inspection, stepId);
     const previous = edit.inspection.stepResults.find((result) => result.stepId === stepId);
     const values = { ...previous?.values };
+    const typedInputs: TypedInput[] = [];
     let hasRejectedInput = false;
 
     for (const field of step.fields) {
@@ -91,10 +92,10 @@ export function saveStepInputs(
       const isRejected = parsed.state === "rejected";
       hasRejectedInput ||= isRejected;
       if (field.type === "number" || field.type === "text") {
-        const typedInput = { woId, stepId, fieldId: field.id, text: String(input), isRejected };
-        await saveTypedInput(edit.transaction, typedInput);
+        typedInputs.push({ woId, stepId, fieldId: field.id, text: String(input), isRejected });
       }
     }
+    await saveTypedInputs(edit.transaction, typedInputs);
 
     const hasChangedValue = step.fields.some(({ id }) => values[id] !== previous?.values[id]);
     // Rejected text is attached to a step result, so the first one creates an empty result.

@@ -132,7 +132,8 @@ export const INITIAL_SCHEMA = `
 
   CREATE TABLE step_results (
     ${EDITABLE_RECORD_COLUMNS},
-    wo_id TEXT AS (data ->> 'woId') STORED
+    -- Taken from the ID, which spares parsing the values on each write.
+    wo_id TEXT AS (substr(id, 1, instr(id, '/') - 1)) STORED
   );
   CREATE INDEX step_results_by_work_order ON step_results (wo_id);
 
@@ -150,7 +151,8 @@ export const INITIAL_SCHEMA = `
     text TEXT NOT NULL,
     is_rejected INTEGER NOT NULL,
     PRIMARY KEY (wo_id, step_id, field_id)
-  );
+  ) WITHOUT ROWID;
+  CREATE INDEX rejected_inputs ON typed_inputs (wo_id, is_rejected, text) WHERE is_rejected = 1;
 
   CREATE TABLE signatures (
     wo_id TEXT NOT NULL,
