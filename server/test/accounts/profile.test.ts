@@ -79,7 +79,7 @@ describe("an organization's transaction", () => {
     const { orgId, admin } = await insertTeam(server);
     const { rows } = await runOrganizationRead(
       server.dependencies,
-      { orgId, uid: admin.uid },
+      { orgId, uid: admin.uid, sessionId: await server.insertSession(admin.uid) },
       ({ client }) => client.query(query),
     );
     return rows;
