@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Button, FilterChip, FilterChipRow, Row, SearchField, Text } from "@/components/ui";
+import { Button, FilterChip, FilterChipRow, SearchField, Text } from "@/components/ui";
 import { SPACING } from "@/constants/theme";
 import { useLabelPrinting } from "@/hooks/assets/useLabelPrinting";
 import type { AssetFilter } from "@/services/assets/assetQueries";
@@ -47,7 +47,7 @@ export function AssetListToolbar({
         ))}
       </FilterChipRow>
       {assetCount > 0 && (
-        <Row isWrapping gap={0} style={styles.summary}>
+        <View style={styles.summary}>
           <Text variant="label" weight="bold" color="textMuted" style={styles.count}>
             {formatCount(assetCount, "asset")}
           </Text>
@@ -62,7 +62,7 @@ export function AssetListToolbar({
             isBusy={isPrinting}
             onPress={() => printMatchingLabels(filter)}
           />
-        </Row>
+        </View>
       )}
     </>
   );
@@ -70,6 +70,9 @@ export function AssetListToolbar({
 
 const styles = StyleSheet.create({
   summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
     columnGap: SPACING.lg,
     marginTop: -SPACING.xs,
     marginBottom: -10,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { BottomSheet, Button, FilterChip, Row, Text } from "@/components/ui";
+import { BottomSheet, Button, FilterChip, Text } from "@/components/ui";
 import { SPACING } from "@/constants/theme";
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useNow } from "@/hooks/useNow";
@@ -36,7 +36,7 @@ export function DeadlineSheet({ deadline, onSelect, onClose }: DeadlineSheetProp
 
   return (
     <BottomSheet isVisible title="Deadline" footer={footer} onClose={onClose}>
-      <Row isWrapping gap={0} style={styles.presets}>
+      <View style={styles.presets}>
         {listDeadlinePresets(nowMs).map((preset) => (
           <FilterChip
             key={preset.label}
@@ -45,12 +45,12 @@ export function DeadlineSheet({ deadline, onSelect, onClose }: DeadlineSheetProp
             onPress={() => setDate(preset.deadline)}
           />
         ))}
-      </Row>
+      </View>
       <DateTimePicker value={date} minimumDate={new Date(nowMs)} onChange={setDate} />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  presets: { columnGap: SPACING.sm },
+  presets: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
 });
