@@ -213,7 +213,7 @@ it("lets a former assignee dismiss the notice of a refused close", async () => {
 
   await pressButton("Dismiss");
 
-  await waitUntil(() => expect(screen.queryByText(/was not closed/)).toBeNull());
+  await waitUntil(() => expect(screen.queryByText(/was not closed/)).not.toBeOnTheScreen());
 });
 
 it("says that an item waits for a refused one", async () => {
