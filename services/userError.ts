@@ -7,9 +7,14 @@ const STORAGE_FULL_PATTERN =
 export const STORAGE_FULL_MESSAGE =
   "This phone is out of storage. Your earlier work is safe. Free up some space and try again.";
 
+export function isStorageFullError(error: unknown): boolean {
+  if (error instanceof UserError) return error.message === STORAGE_FULL_MESSAGE;
+  return STORAGE_FULL_PATTERN.test(String(error));
+}
+
 /** Returns a sentence that can be shown for any error. It never exposes technical text. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UserError) return error.message;
-  if (STORAGE_FULL_PATTERN.test(String(error))) return STORAGE_FULL_MESSAGE;
+  if (isStorageFullError(error)) return STORAGE_FULL_MESSAGE;
   return "Something went wrong. Your saved work is safe. Try again.";
 }

@@ -14,6 +14,8 @@ export interface UserContext {
   database: Database;
   /** Held while a file is stored but not yet referenced by a row, and while files are deleted. */
   mediaMutex: Mutex;
+  /** Held during a capture or its recovery, because only one pending capture is stored. */
+  captureMutex: Mutex;
   /** Schedules a sync shortly. */
   requestSync(): void;
 }

@@ -9,7 +9,7 @@ export function CapturePromptDialog({
 }: {
   capture: EvidenceCapture;
 }): ReactElement | null {
-  const { prompt, permission, dismissPrompt, startCapture, continueCapture } = capture;
+  const { prompt, permission, dismissPrompt, startCapture, continueCapture, retrySave } = capture;
   const dialogProps = { isVisible: true, onClose: dismissPrompt };
 
   switch (prompt?.kind) {
@@ -39,6 +39,17 @@ export function CapturePromptDialog({
           title="Storage is low"
           message="This video may not fit on the phone. Keep it short, or first free up space in Settings."
           actions={[{ label: "Record anyway", onPress: () => continueCapture(prompt.target) }]}
+        />
+      );
+    case "unsaved":
+      return (
+        <Dialog
+          {...dialogProps}
+          tone="danger"
+          title={`The ${prompt.pending.mediaType} is not saved yet`}
+          message={`${prompt.message} The ${prompt.pending.mediaType} is kept while this message is open.`}
+          actions={[{ label: "Save again", onPress: () => retrySave(prompt.pending) }]}
+          closeLabel={`Discard ${prompt.pending.mediaType}`}
         />
       );
     case "failure":

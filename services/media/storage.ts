@@ -18,7 +18,7 @@ export interface StorageUsage {
   availableBytes: number | null;
 }
 
-/** Lists the media paths that the queue, an order that is not closed, or a report still needs. */
+/** Lists the media paths that the queue, an active order, a pending capture or a report needs. */
 async function listRequiredMediaPaths(reader: Reader): Promise<string[]> {
   const rows = await reader.getAll<{ path: string }>(`
     WITH open_evidence AS (
@@ -29,6 +29,8 @@ async function listRequiredMediaPaths(reader: Reader): Promise<string[]> {
     SELECT entity_id AS path FROM queue_prerequisites
     UNION SELECT data ->> 'remotePath' FROM open_evidence
     UNION SELECT data ->> 'posterPath' FROM open_evidence
+    UNION SELECT data ->> '$.prepared.file.mediaPath' FROM settings WHERE key = 'pendingCapture'
+    UNION SELECT data ->> '$.prepared.poster.mediaPath' FROM settings WHERE key = 'pendingCapture'
     UNION SELECT data ->> 'logoPath' FROM organizations
   `);
   return rows.map((row) => row.path);

@@ -2,7 +2,7 @@ import { ApiError } from "@/services/api/apiError";
 import type { Evidence } from "@/services/api/types";
 import type { ScaleOptions } from "@/services/device/imageProcessor";
 import { findLocalMediaUri, loadMediaUri } from "@/services/media/mediaFiles";
-import { getErrorMessage, STORAGE_FULL_MESSAGE, UserError } from "@/services/userError";
+import { isStorageFullError, UserError } from "@/services/userError";
 import { getStep, type Inspection } from "@/services/workOrders/inspection";
 import type { UserContext } from "@/services/workspace";
 import { getDistinctValues } from "@/utils/collections";
@@ -106,7 +106,7 @@ export async function scaleReportImages(
     try {
       images.set(mediaPath, await scaleToFit(context, mediaPath, scales, maxBytes));
     } catch (error) {
-      if (getErrorMessage(error) === STORAGE_FULL_MESSAGE) throw error;
+      if (isStorageFullError(error)) throw error;
       const photo = evidence.find(({ remotePath }) => remotePath === mediaPath);
       if (photo) {
         const { title } = getStep(inspection, photo.stepId);

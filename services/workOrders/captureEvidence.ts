@@ -1,45 +1,49 @@
-import type { MediaType } from "@/domain/checklist";
-import { defineSetting } from "@/services/database/settings";
+import type { Evidence } from "@/services/api/types";
 import type { Capture } from "@/services/device/camera";
 import type { Coordinates } from "@/services/device/locationProvider";
 import { enqueueUpload, storeFiles } from "@/services/media/mediaFiles";
 import { prepareCapture, type PreparedCapture } from "@/services/media/prepareCapture";
+import { freeStorage } from "@/services/media/storage";
+import { getErrorMessage, isStorageFullError, UserError } from "@/services/userError";
 import type { OrganizationContext, UserContext } from "@/services/workspace";
 import { getDistinctValues } from "@/utils/collections";
 
-import { removeEvidence, saveEvidence, updateEvidence } from "./evidenceCommands";
+import {
+  addEvidencePosition,
+  getEvidenceMediaPaths,
+  removeEvidence,
+  saveEvidence,
+} from "./evidenceCommands";
 import { getStep } from "./inspection";
+import {
+  discardCapture,
+  pendingCapture,
+  savePendingCapture,
+  type CaptureTarget,
+  type PendingCapture,
+} from "./pendingCapture";
 import { editWorkOrder, startIfOpen } from "./workOrderEdit";
 
-export interface CaptureTarget {
-  woId: string;
-  stepId: string;
-  slotId: string;
-  mediaType: MediaType;
-  /** For a retake: the evidence to delete once the new one is saved. */
-  replacedEvidenceId?: string;
+/** A pending capture that the camera has returned. */
+export type ReturnedCapture = PendingCapture & { capture: Capture };
+
+/** Saving failed, and the files are kept. Pass `pending` to `resumeCapture` or `discardCapture`. */
+export class UnsavedCaptureError extends UserError {
+  constructor(
+    readonly pending: ReturnedCapture,
+    cause: unknown,
+  ) {
+    super(getErrorMessage(cause));
+  }
 }
 
-/** Saved after each stage, so that a capture continues if the app dies during any of them. */
-interface PendingCapture extends CaptureTarget {
-  orgId: string;
-  evidenceId: string;
-  capture?: Capture;
-  prepared?: PreparedCapture;
-}
-
-const pendingCapture = defineSetting<PendingCapture>("pendingCapture");
-
-function savePendingCapture(context: UserContext, pending: PendingCapture): Promise<void> {
-  return context.database.write((transaction) => pendingCapture.save(transaction, pending));
-}
-
+/** Returns the evidence that a retake replaced. */
 function commitEvidence(
   context: OrganizationContext,
   { evidenceId, woId, stepId, slotId, replacedEvidenceId }: PendingCapture,
   { file, poster, ...metadata }: PreparedCapture,
   position: Coordinates | null,
-): Promise<void> {
+): Promise<Evidence | null> {
   const files = getDistinctValues([file, poster]);
   return storeFiles(context, files, () =>
     editWorkOrder(context, woId, async (edit) => {
@@ -47,7 +51,7 @@ function commitEvidence(
       const capturedAt = new Date(edit.nowMs).toISOString();
 
       await startIfOpen(edit);
-      if (replacedEvidenceId) await removeEvidence(edit, replacedEvidenceId);
+      const replaced = replacedEvidenceId ? await removeEvidence(edit, replacedEvidenceId) : null;
       for (const storedFile of files) {
         await enqueueUpload(edit, storedFile, { orgId: context.orgId, woId, subject });
       }
@@ -71,6 +75,7 @@ function commitEvidence(
         revision: 0,
       });
       await pendingCapture.clear(edit.transaction);
+      return replaced;
     }),
   );
 }
@@ -78,65 +83,95 @@ function commitEvidence(
 /** Returns the recent position that was stored with the evidence, if there was one. */
 async function saveCapture(
   context: OrganizationContext,
-  pending: PendingCapture,
-  capture: Capture,
+  returnedCapture: ReturnedCapture,
 ): Promise<Coordinates | null> {
-  await savePendingCapture(context, { ...pending, capture });
-  const prepared = pending.prepared ?? (await prepareCapture(context, capture));
-  await savePendingCapture(context, { ...pending, capture, prepared });
+  let pending = returnedCapture;
+  try {
+    await savePendingCapture(context, pending);
+    const prepared = pending.prepared ?? (await prepareCapture(context, pending.capture));
+    pending = { ...pending, prepared };
+    await savePendingCapture(context, pending);
 
-  const position = await context.device.location.getRecentPosition();
-  await commitEvidence(context, pending, prepared, position);
-  await context.device.files.deleteTemporaryFile(capture.uri);
-  return position;
+    const position = await context.device.location.getRecentPosition();
+    const replaced = await commitEvidence(context, pending, prepared, position);
+    await context.device.files.deleteTemporaryFile(pending.capture.uri);
+    if (replaced) await freeStorage(context, getEvidenceMediaPaths(replaced));
+    return position;
+  } catch (error) {
+    // A `UserError` is a refusal, such as of a clip that is too long, which a retry would repeat.
+    if (!(error instanceof UserError)) throw new UnsavedCaptureError(pending, error);
+    await discardCapture(context, pending);
+    throw error;
+  }
 }
 
-/** A position is optional, so one that arrives after the order has closed is dropped. */
+/** A position is optional, so a failure to store it is not reported. */
 async function addLatePosition(
   context: OrganizationContext,
-  pending: PendingCapture,
+  { evidenceId: id, woId }: PendingCapture,
 ): Promise<void> {
   const position = await context.device.location.getCurrentPosition();
-  if (position === null) return;
-  const key = { id: pending.evidenceId, woId: pending.woId };
-  await updateEvidence(context, key, position).catch(() => undefined);
+  if (position) await addEvidencePosition(context, { id, woId }, position).catch(() => undefined);
+}
+
+/** Saves a capture that the camera has just returned, and returns the evidence ID. */
+export async function resumeCapture(
+  context: OrganizationContext,
+  pending: ReturnedCapture,
+): Promise<string> {
+  const position = await saveCapture(context, pending);
+  if (position === null) void addLatePosition(context, pending);
+  return pending.evidenceId;
 }
 
 /**
  * Opens the camera and saves the result into a slot. The caller has obtained the camera
  * permission. Returns the evidence ID, or null when the user cancelled.
  */
-export async function captureEvidence(
+export function captureEvidence(
   context: OrganizationContext,
   target: CaptureTarget,
 ): Promise<string | null> {
-  const { device, database, orgId } = context;
-  const pending = { ...target, orgId, evidenceId: device.cryptography.createId() };
-  await savePendingCapture(context, pending);
-  try {
-    await device.location.requestPermission();
-    const capture = await device.camera.capture(target.mediaType);
-    if (capture === null) return null;
+  const { device, orgId } = context;
+  return context.captureMutex.runExclusive(async () => {
+    const pending = { ...target, orgId, evidenceId: device.cryptography.createId() };
+    await savePendingCapture(context, pending);
 
-    const position = await saveCapture(context, pending, capture);
-    if (position === null) void addLatePosition(context, pending);
-    return pending.evidenceId;
-  } finally {
-    await database.write(pendingCapture.clear);
-  }
+    let capture: Capture | null = null;
+    try {
+      await device.location.requestPermission();
+      capture = await device.camera.capture(target.mediaType);
+    } finally {
+      if (capture === null) await discardCapture(context, pending);
+    }
+    return capture && resumeCapture(context, { ...pending, capture });
+  });
 }
 
-/** Finishes a capture that the end of the app interrupted. Returns its target if it was saved. */
-export async function recoverCapture(context: UserContext): Promise<CaptureTarget | null> {
-  const pending = await context.database.read(pendingCapture.load);
-  if (pending === null) return null;
-  try {
-    const capture = pending.capture ?? (await context.device.camera.takePendingCapture());
-    if (capture?.mediaType !== pending.mediaType) return null;
+/**
+ * Finishes a capture that the end of the app interrupted. Returns its target if it was saved. While
+ * the disk is full, the capture is kept for the next start.
+ */
+export function recoverCapture(context: UserContext): Promise<CaptureTarget | null> {
+  return context.captureMutex.runExclusive(async () => {
+    const pending = await context.database.read(pendingCapture.load);
+    if (pending === null) return null;
 
-    await saveCapture({ ...context, orgId: pending.orgId }, pending, capture);
-    return pending;
-  } finally {
-    await context.database.write(pendingCapture.clear);
-  }
+    const capture = pending.capture ?? (await context.device.camera.takePendingCapture());
+    if (capture?.mediaType !== pending.mediaType) {
+      await discardCapture(context, pending);
+      return null;
+    }
+
+    try {
+      await saveCapture({ ...context, orgId: pending.orgId }, { ...pending, capture });
+      return pending;
+    } catch (error) {
+      if (!(error instanceof UnsavedCaptureError) || isStorageFullError(error)) throw error;
+      await discardCapture(context, error.pending);
+      throw new UserError(
+        `Your last ${pending.mediaType} could not be recovered. Capture it again.`,
+      );
+    }
+  });
 }

@@ -6,6 +6,7 @@ import {
   deleteUnusedUploads,
   findQueueItem,
 } from "@/services/database/queueItems";
+import type { Coordinates } from "@/services/device/locationProvider";
 import { freeStorage } from "@/services/media/storage";
 import type { OrganizationContext } from "@/services/workspace";
 import { getDistinctValues } from "@/utils/collections";
@@ -47,15 +48,28 @@ function saveChanges(
   return saveEvidence(edit, { ...evidence, ...changes, updatedAt });
 }
 
-/** Changes the marks or the coordinates. Does nothing when the evidence has been deleted. */
+/** Changes the marks. Does nothing when the evidence has been deleted. */
 export function updateEvidence(
   context: OrganizationContext,
   { id, woId }: EvidenceKey,
-  changes: Omit<EvidenceChanges, "deletedAt">,
+  changes: Pick<Evidence, "marks">,
 ): Promise<void> {
   return editWorkOrder(context, woId, async (edit) => {
     const evidence = edit.inspection.evidence.find((item) => item.id === id);
     if (evidence) await saveChanges(edit, evidence, changes);
+  });
+}
+
+/** Does nothing once the order has closed, when the change could only be refused. */
+export function addEvidencePosition(
+  context: OrganizationContext,
+  { id, woId }: EvidenceKey,
+  position: Coordinates,
+): Promise<void> {
+  return editWorkOrder(context, woId, async (edit) => {
+    const { workOrder, evidence } = edit.inspection;
+    const item = evidence.find((candidate) => candidate.id === id);
+    if (item && workOrder.status !== "completed") await saveChanges(edit, item, position);
   });
 }
 

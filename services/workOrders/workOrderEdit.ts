@@ -19,7 +19,7 @@ export interface WorkOrderEdit extends LocalEdit {
 export type WorkOrderChanges = Omit<WorkOrderWrite, "updatedAt">;
 
 /**
- * Commits an edit to one work order. An order that someone else has just closed still accepts
+ * Commits an edit to one work order. An order that was just closed on another phone still accepts
  * it: the server then keeps the value or the photo in its audit log, and nothing is lost.
  */
 export function editWorkOrder<Result>(
@@ -29,7 +29,7 @@ export function editWorkOrder<Result>(
 ): Promise<Result> {
   return commitEdit(context, async (edit) => {
     const inspection = await getInspection(edit.transaction, context.orgId, woId);
-    if (inspection.workOrder.closedBy === context.uid) throw new UserError(ORDER_CLOSED_MESSAGE);
+    if (inspection.isClosePending) throw new UserError(ORDER_CLOSED_MESSAGE);
 
     const result = await callback({ ...edit, inspection });
     await rebuildWorkOrders(edit.transaction, context.uid, [woId]);

@@ -1,5 +1,5 @@
 import type { WorkOrderWrite } from "@/services/api/types";
-import type { CaptureTarget } from "@/services/workOrders/captureEvidence";
+import type { CaptureTarget } from "@/services/workOrders/pendingCapture";
 
 import { createScenario } from "./scenario";
 

@@ -49,6 +49,22 @@ describe("a photo slot", () => {
     expect(screen.getByText("Still needed: 1 photo")).toBeOnTheScreen();
   });
 
+  it("keeps a photo that a full disk refused, and saves it on request", async () => {
+    const { device } = await openStepWithSlot("photo");
+    const stopIntercepting = device.interceptCalls(({ name, phase }) => {
+      if (name === "camera.capture" && phase === "after") device.disk.isFull = true;
+    });
+    await stepScreen.takePhoto();
+    await findText("The photo is not saved yet");
+    stopIntercepting();
+    device.disk.isFull = false;
+
+    await pressButton("Save again");
+
+    expect(await findButton("Photo 1, Saved locally")).toBeOnTheScreen();
+    expect(device.camera.captureCount).toBe(1);
+  });
+
   it("enables Next once the photo is saved on the phone", async () => {
     await openStepWithSlot("photo");
 
