@@ -4,11 +4,13 @@ import { createApiClient } from "@/services/api/apiClient";
 import type { Database } from "@/services/database/database";
 import { clearRetryDelays, getNextAttemptTime } from "@/services/database/queueDelivery";
 import type { DeviceServices } from "@/services/device/deviceServices";
+import { purgeFormerOrganizations } from "@/services/sync/formerOrganizations";
 import { releaseQueue } from "@/services/sync/queueCommands";
 import { runSync } from "@/services/sync/runSync";
 import { createSyncScheduler, type SyncScheduler } from "@/services/sync/syncScheduler";
 import { getErrorMessage } from "@/services/userError";
-import { recoverCapture, type CaptureTarget } from "@/services/workOrders/captureEvidence";
+import { recoverCapture } from "@/services/workOrders/captureEvidence";
+import type { CaptureTarget } from "@/services/workOrders/pendingCapture";
 import { purgeRevokedWorkOrders } from "@/services/workOrders/revokedWorkOrders";
 import type { UserContext } from "@/services/workspace";
 import { createSyncStore, type SyncStore } from "@/stores/syncStore";
@@ -54,6 +56,7 @@ export function createUserSession(options: UserSessionOptions): UserSession {
     database,
     api: createApiClient(device, credentials.authorize),
     mediaMutex: new Mutex(),
+    captureMutex: new Mutex(),
     requestSync: scheduler.requestSync,
   };
   let isAccountStale = true;
@@ -62,6 +65,7 @@ export function createUserSession(options: UserSessionOptions): UserSession {
   async function syncAndGetDelay(): Promise<number> {
     const startedAtMs = device.getTime();
     const orgId = options.getSelectedOrgId();
+    const didPreviousSyncFail = syncStore.getState().errorMessage !== null;
     const outcome = await runSync(context, orgId, syncStore);
     // With no organization selected, only the account can tell of a new membership.
     isAccountStale ||= outcome.isAccountStale || orgId === null;
@@ -70,20 +74,26 @@ export function createUserSession(options: UserSessionOptions): UserSession {
         await options.refreshAccount();
         isAccountStale = false;
       }
+      // The server answers again, so the retry delays from its outage have no purpose.
+      if (didPreviousSyncFail && outcome.isSuccessful) {
+        await database.write(clearRetryDelays);
+        return 0;
+      }
       const nextAttemptMs = await database.read((reader) =>
         getNextAttemptTime(reader, startedAtMs),
       );
       return Math.min((nextAttemptMs ?? Infinity) - device.getTime(), SYNC_INTERVAL_MS);
     } catch {
-      // The next sync repeats both steps.
+      // The next sync repeats these steps.
       return SYNC_INTERVAL_MS;
     }
   }
 
-  async function recover(): Promise<CaptureRecovery> {
+  async function recoverAndPurge(): Promise<CaptureRecovery> {
     try {
       const target = await recoverCapture(context);
       await database.write(purgeRevokedWorkOrders);
+      await purgeFormerOrganizations(context);
       return target && { target };
     } catch (error) {
       return { errorMessage: getErrorMessage(error) };
@@ -105,6 +115,6 @@ export function createUserSession(options: UserSessionOptions): UserSession {
       await releaseQueue(context);
       await scheduler.syncNow();
     },
-    recoverInterruptedWork: () => (recovery ??= recover()),
+    recoverInterruptedWork: () => (recovery ??= recoverAndPurge()),
   };
 }

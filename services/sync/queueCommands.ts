@@ -87,19 +87,21 @@ async function discardUpload(edit: LocalEdit, upload: QueueItem): Promise<void> 
   await removeItems(edit, [upload]);
 }
 
+/** Also discards what waits for the new record, which could never be sent without it. */
 async function discardCreation(edit: LocalEdit, item: QueueItem): Promise<void> {
   const dependentItems = await listDependentItems(edit.transaction, item.entityId);
-  if (dependentItems.some((dependent) => dependent.action === "create")) {
-    throw new UserError("A new work order depends on this item, so it cannot be discarded.");
+  const dependentCreations = dependentItems.filter(({ action }) => action === "create");
+  if (item.existingAssetId !== null && dependentCreations.length > 0) {
+    throw new UserError(
+      "A new work order depends on this asset. Correct the asset, or use the existing one.",
+    );
   }
+  for (const creation of dependentCreations) await discardCreation(edit, creation);
   await removeItems(edit, [item, ...dependentItems]);
   if (item.woId !== null) await deleteWorkOrders(edit.transaction, [item.woId]);
 }
 
-/**
- * Removes a refused item at the user's request. Discarding a new order discards the work done on
- * it. An item that is not refused is left as it is.
- */
+/** Removes a refused item at the user's request. An item that is not refused is left as it is. */
 export function discardQueueItem(context: UserContext, itemId: number): Promise<void> {
   return commitEdit(context, async (edit) => {
     const item = await findRefusedItem(edit, itemId);

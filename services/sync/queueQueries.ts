@@ -1,3 +1,4 @@
+import { SYNC_ERROR_CODES } from "@/domain/errorCodes";
 import { formatWorkOrderNumber } from "@/domain/workOrder";
 import type { Reader } from "@/services/database/database";
 import {
@@ -65,6 +66,27 @@ export async function listPendingItems(
 ): Promise<Labeled<QueueItem>[]> {
   const condition = "org_id = ? ORDER BY is_refused DESC, entity <> 'media', id LIMIT ?";
   return addWorkOrderLabels(reader, await selectQueueItems(reader, condition, [orgId, limit]));
+}
+
+/** Returns the items that wait for a refused item, directly or through other items. */
+export async function listBlockedItemIds(reader: Reader): Promise<Set<number>> {
+  const rows = await reader.getAll<{ id: number }>(
+    `WITH RECURSIVE blockers (id, entity_id, action, wo_id, is_refused) AS (
+       SELECT id, entity_id, action, wo_id, is_refused FROM queue_items
+       WHERE is_refused = 1 AND error_code <> ?
+       UNION
+       SELECT item.id, item.entity_id, item.action, item.wo_id, item.is_refused
+       FROM blockers JOIN queue_prerequisites AS prerequisite USING (entity_id)
+       JOIN queue_items AS item ON item.id = prerequisite.item_id
+       WHERE blockers.action IN ('upload', 'create')
+       UNION
+       SELECT item.id, item.entity_id, item.action, item.wo_id, item.is_refused
+       FROM blockers JOIN queue_items AS item ON item.wo_id = blockers.wo_id AND item.action = 'close'
+     )
+     SELECT id FROM blockers WHERE is_refused = 0`,
+    [SYNC_ERROR_CODES.orderClosed],
+  );
+  return new Set(rows.map((row) => row.id));
 }
 
 /** Lists the latest item of each record that was synced at or after `since`, newest first. */

@@ -44,12 +44,14 @@ export function deleteForgottenAssets(transaction: Transaction): Promise<void> {
 }
 
 /**
- * Deletes the orders that the user has lost access to and that have nothing left to send. It runs
- * at start and not during a pull, because the user may be typing in such an order at that moment.
+ * Deletes the orders that the user has lost access to and that have nothing left to send and no
+ * withdrawn close to report. It runs at start and not during a pull, because the user may be typing
+ * in such an order at that moment.
  */
 export async function purgeRevokedWorkOrders(transaction: Transaction): Promise<void> {
   const rows = await transaction.getAll<{ id: string }>(
-    "SELECT id FROM work_orders WHERE is_revoked = 1 AND is_listed = 0",
+    `SELECT id FROM work_orders WHERE is_revoked = 1 AND is_listed = 0
+       AND id NOT IN (SELECT wo_id FROM close_attempts)`,
   );
   if (rows.length === 0) return;
   await deleteWorkOrders(

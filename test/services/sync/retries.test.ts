@@ -53,6 +53,19 @@ describe("retries", () => {
     expect(await phone.listQueue()).toEqual([]);
   });
 
+  it("stops waiting as soon as the server answers again", async () => {
+    const { phone, measureStep } = await createAssignedOrder();
+    await saveStepInputs(phone.workspace, measureStep, { voltage: "24" });
+    const endOutage = phone.device.network.intercept(() => new Response(null, { status: 503 }));
+    await runScheduledSync(phone);
+
+    endOutage();
+    await runScheduledSync(phone);
+    await runScheduledSync(phone);
+
+    expect(await phone.listQueue()).toEqual([]);
+  });
+
   it.each([429, 500, 503])("retries later after status %i", async (status) => {
     const { phone, lockSlot } = await createAssignedOrder();
     await captureEvidence(phone.workspace, lockSlot);
