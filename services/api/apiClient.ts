@@ -7,6 +7,7 @@ import type {
 
 import type { DeviceServices } from "@/services/device/deviceServices";
 import type { UploadRequest } from "@/services/device/fileTransfer";
+import { isStorageFullError } from "@/services/userError";
 
 import { createResponseError, createTransientError } from "./apiError";
 import type { paths } from "./schema";
@@ -72,6 +73,11 @@ function throwConnectionError(error: unknown): never {
   throw createTransientError(isTimeout ? "timeout" : "offline");
 }
 
+function throwDownloadError(error: unknown): never {
+  if (isStorageFullError(error)) throw error;
+  throwConnectionError(error);
+}
+
 export function createApiClient(device: DeviceServices, authorize: Authorizer): ApiClient {
   const http = createAxios({
     baseURL: device.apiUrl,
@@ -115,7 +121,7 @@ export function createApiClient(device: DeviceServices, authorize: Authorizer): 
         const url = buildUrl(`/media/${mediaPath}`, { query: { size } });
         const { status, uri } = await device.fileTransfer
           .download({ url, headers })
-          .catch(throwConnectionError);
+          .catch(throwDownloadError);
         if (uri !== null) return uri;
 
         // A download exposes no error body, so the code is derived from the status.

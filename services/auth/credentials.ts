@@ -35,7 +35,7 @@ export function getBearerHeaders(tokens: TokenPair): Record<string, string> {
 export interface Credentials {
   authorize: Authorizer;
   getTokens(): TokenPair;
-  /** Makes every later request fail with `signed_out`. */
+  /** Makes every request in flight, and every later one, fail with `signed_out`. */
   invalidate(): void;
 }
 
@@ -80,17 +80,26 @@ export function createCredentials(
     signIn = nextSignIn;
   }
 
+  async function sendWithRefresh<Result>(
+    send: (headers: Record<string, string>) => Promise<Result>,
+  ): Promise<Result> {
+    const usedSignIn = signIn;
+    try {
+      return await send(getBearerHeaders(usedSignIn));
+    } catch (error) {
+      if (!hasErrorCode(error, "unauthorized")) throw error;
+      await refreshMutex.runExclusive(() => refreshTokens(usedSignIn));
+      return send(getBearerHeaders(signIn));
+    }
+  }
+
   return {
     async authorize(send) {
       assertValid();
-      const usedSignIn = signIn;
-      try {
-        return await send(getBearerHeaders(usedSignIn));
-      } catch (error) {
-        if (!hasErrorCode(error, "unauthorized")) throw error;
-        await refreshMutex.runExclusive(() => refreshTokens(usedSignIn));
-        return send(getBearerHeaders(signIn));
-      }
+      const result = await sendWithRefresh(send);
+      // A response that arrives after a sign-out must not put the user's data back on the phone.
+      assertValid();
+      return result;
     },
     getTokens: () => signIn,
     invalidate() {

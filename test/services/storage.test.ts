@@ -66,6 +66,28 @@ describe("downloading media", () => {
     expect(await findLocalMediaUri(phone.workspace, photoPath)).toBeNull();
   });
 
+  it("says that the disk is full, and not that the phone is offline", async () => {
+    const { phone, photoPath } = await createOrderWithFreedPhoto();
+    phone.device.disk.isFull = true;
+
+    const message = await loadMediaUri(phone.workspace, photoPath).catch(getErrorMessage);
+
+    expect(message).toBe(STORAGE_FULL_MESSAGE);
+  });
+
+  it("stores nothing when the user signs out before the file arrives", async () => {
+    const { phone, photoPath } = await createOrderWithFreedPhoto();
+    phone.device.network.interceptNext("GET /media", async (request, send) => {
+      const response = await send(request);
+      await phone.runtime.session.signOut();
+      return response;
+    });
+
+    await Promise.allSettled([loadMediaUri(phone.workspace, photoPath)]);
+
+    expect(phone.device.disk.documents.size).toBe(0);
+  });
+
   it("gives a new assignee the earlier photos during the sync", async () => {
     const { scenario, phone, woId, lockSlot } = await createAssignedOrder();
     await captureEvidence(phone.workspace, lockSlot);

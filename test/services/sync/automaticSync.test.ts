@@ -50,6 +50,16 @@ describe("automatic sync", () => {
     expect(await phone.listQueue()).toEqual([]);
   });
 
+  it("records a timeout on the items of a request that gets no answer", async () => {
+    const { phone, measureStep } = await startApp();
+    phone.device.network.interceptNext("/batch", () => new Promise<never>(() => {}));
+
+    await saveStepInputs(phone.workspace, measureStep, { voltage: "24" });
+    await jest.advanceTimersByTimeAsync(61_000);
+
+    expect((await phone.listQueue()).map((item) => item.errorCode)).toEqual(["timeout", "timeout"]);
+  });
+
   it("runs at once when the network returns", async () => {
     const { phone } = await startAppWithDelayedEdit();
 

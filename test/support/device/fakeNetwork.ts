@@ -97,10 +97,10 @@ export class FakeNetwork {
     const timeout = new Promise<never>((_resolve, reject) => {
       if (!config.timeout) return;
       const message = `timeout of ${config.timeout}ms exceeded`;
-      timer = setTimeout(
-        () => reject(new AxiosError(message, AxiosError.ECONNABORTED, config, {})),
-        config.timeout,
-      );
+      const code = config.transitional?.clarifyTimeoutError
+        ? AxiosError.ETIMEDOUT
+        : AxiosError.ECONNABORTED;
+      timer = setTimeout(() => reject(new AxiosError(message, code, config, {})), config.timeout);
       // A request that a killed app left unanswered must not keep the test process alive.
       timer.unref();
     });
