@@ -1,7 +1,7 @@
 import type { Reader, Transaction } from "@/services/database/database";
 import { defineSetting } from "@/services/database/settings";
 
-/** Smaller offsets are within the latency of a request, and would only add noise. */
+/** Smaller offsets would only add noise. */
 const MIN_OFFSET_MS = 2_000;
 
 interface ClockSample {
@@ -11,13 +11,23 @@ interface ClockSample {
 
 const clockSample = defineSetting<ClockSample>("clockSample");
 
+/** The device times between which the server handled a request. */
+export interface RoundTrip {
+  sentAtMs: number;
+  receivedAtMs: number;
+}
+
+/**
+ * Stores the smallest offset that puts `serverTime` inside the round trip. The round trip can last
+ * hours, because a response waits while the app is suspended.
+ */
 export function saveServerTime(
   transaction: Transaction,
   serverTime: string,
-  deviceTimeMs: number,
+  { sentAtMs, receivedAtMs }: RoundTrip,
 ): Promise<void> {
   const serverTimeMs = Date.parse(serverTime);
-  const offsetMs = serverTimeMs - deviceTimeMs;
+  const offsetMs = serverTimeMs - Math.min(Math.max(serverTimeMs, sentAtMs), receivedAtMs);
   return clockSample.save(transaction, {
     serverTimeMs,
     offsetMs: Math.abs(offsetMs) < MIN_OFFSET_MS ? 0 : offsetMs,

@@ -1,3 +1,4 @@
+import { getCurrentTimestamp } from "@/services/sync/localEdit";
 import { purgeRevokedWorkOrders } from "@/services/workOrders/revokedWorkOrders";
 import { getStepInputs, saveStepInputs } from "@/services/workOrders/stepInputs";
 import { saveDiagnosis, updateWorkOrder } from "@/services/workOrders/workOrderCommands";
@@ -159,6 +160,20 @@ describe("a wrong clock", () => {
     await phone.sync();
 
     expect((await scenario.fetchWorkOrder(woId)).stepResults[0]!.values).toEqual({ voltage: 20 });
+  });
+
+  it("is not inferred from a response that waited while the app was suspended", async () => {
+    const { phone } = await createAssignedOrder();
+    phone.device.network.interceptNext("/changes", async (request, send) => {
+      const response = await send(request);
+      phone.device.clock.offsetMs = 3 * 3_600_000;
+      return response;
+    });
+    await phone.sync();
+
+    const correctedTimeMs = Date.parse(await getCurrentTimestamp(phone.workspace));
+
+    expect(phone.device.services.getTime() - correctedTimeMs).toBeLessThan(60_000);
   });
 
   it("is corrected by the server's time", async () => {
