@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import { parseInvitationCode, parsePasswordResetCode } from "@/domain/accountLinks";
 import { LIMITS } from "@/domain/limits";
 
-export const TOTP_CODE_LENGTH = 6;
+const TOTP_CODE_LENGTH = 6;
 export const NEW_PASSWORD_HINT = `At least ${LIMITS.passwordMinLength} characters.`;
 
 const emailSchema = z.pipe(

@@ -2,9 +2,9 @@ import fc from "fast-check";
 
 const HOUR_MS = 3_600_000;
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 
-export const NETWORK_FAULTS = [
+const NETWORK_FAULTS = [
   "none",
   "lostRequest",
   "lostResponse",
