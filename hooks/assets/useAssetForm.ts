@@ -42,12 +42,13 @@ export function useAssetForm(asset: Partial<Asset>): AssetFormState {
   const workspace = useWorkspace();
   const showError = useErrorToast();
   const [photo, setPhoto] = useState<PhotoChange>();
+  const [initialFields] = useState(() => getFormValues(asset));
   const form = useForm<AssetFormValues>({
     resolver: zodResolver(assetFormSchema),
-    defaultValues: getFormValues(asset),
+    defaultValues: initialFields,
   });
   const command = useLocalCommand((fields: AssetFormValues) =>
-    saveAsset(workspace, { assetId: asset.id, fields, photo }),
+    saveAsset(workspace, { assetId: asset.id, fields, initialFields, photo }),
   );
   const { isDirty, errors } = form.formState;
 

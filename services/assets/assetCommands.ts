@@ -1,4 +1,5 @@
 import { generateQrValue, getAssetTitle, normalizeSerial } from "@/domain/asset";
+import { ASSET_FIELDS, pickAssetFields } from "@/domain/assetMerge";
 import { toStorableText } from "@/domain/text";
 import { getNextUpdatedAt } from "@/domain/timestamps";
 import type { Asset, AssetWrite } from "@/services/api/types";
@@ -12,12 +13,14 @@ import { UserError } from "@/services/userError";
 import type { OrganizationContext } from "@/services/workspace";
 import { getDistinctValues } from "@/utils/collections";
 
-export type AssetFields = Omit<AssetWrite, "photoPath" | "updatedAt">;
+export type AssetFields = Omit<AssetWrite, "photoPath" | "previousValues" | "updatedAt">;
 
 export interface AssetSubmission {
   /** Absent for a new asset. */
   assetId?: string;
   fields: AssetFields;
+  /** What the form showed before the edit. A field that still has this value keeps the stored one. */
+  initialFields?: AssetFields;
   /** A file from `prepareCapture` replaces the photo, null removes it, and undefined keeps it. */
   photo?: PreparedFile | null;
 }
@@ -50,10 +53,25 @@ async function assertUnique(reader: Reader, asset: Asset): Promise<void> {
   if (sameQrValue) throw new DuplicateAssetError("qrValue", sameQrValue);
 }
 
+/** Returns undefined, which sends every field, while the asset's creation is unconfirmed. */
+function getPreviousValues(
+  previous: Asset | null,
+  asset: Asset,
+  pendingWrite: AssetWrite | undefined,
+): AssetWrite["previousValues"] {
+  if (previous === null || previous.revision === 0) return undefined;
+  if (pendingWrite && !pendingWrite.previousValues) return undefined;
+
+  const editedFields = ASSET_FIELDS.filter((field) => asset[field] !== previous[field]);
+  return { ...pickAssetFields(previous, editedFields), ...pendingWrite?.previousValues };
+}
+
 export async function enqueueAsset(edit: LocalEdit, asset: Asset): Promise<void> {
   const { kind, brand, model, serial, qrValue, photoPath, name, location, customerName } = asset;
   const fields = { kind, brand, model, serial, qrValue, photoPath, name, location, customerName };
   const pending = await findQueueItem(edit.transaction, "asset", asset.id);
+  const previous = await findRecord(edit.transaction, ASSETS, asset.id);
+  const previousValues = getPreviousValues(previous, asset, pending?.payload);
 
   await saveLocalRecords(edit.transaction, ASSETS, [asset]);
   await edit.enqueue({
@@ -64,21 +82,37 @@ export async function enqueueAsset(edit: LocalEdit, asset: Asset): Promise<void>
     woId: null,
     subject: getAssetTitle(asset),
     prerequisites: getDistinctValues([photoPath]),
-    payload: { ...fields, updatedAt: asset.updatedAt },
+    payload: { ...fields, previousValues, updatedAt: asset.updatedAt },
   });
   await deleteUnusedUploads(edit.transaction);
+}
+
+function applyFormEdits(stored: Asset, initial: AssetFields, submitted: AssetFields): AssetFields {
+  const edits = Object.entries(submitted).filter(
+    ([name, value]) => value !== initial[name as keyof AssetFields],
+  );
+  return { ...stored, ...Object.fromEntries(edits) };
 }
 
 /** Registers or edits an asset, and returns its ID. Rejects with `DuplicateAssetError`. */
 export async function saveAsset(
   context: OrganizationContext,
-  { assetId: id = context.device.cryptography.createId(), fields, photo }: AssetSubmission,
+  {
+    assetId: id = context.device.cryptography.createId(),
+    fields: submittedFields,
+    initialFields,
+    photo,
+  }: AssetSubmission,
 ): Promise<string> {
   const { orgId } = context;
 
   async function saveRecord(edit: LocalEdit): Promise<void> {
     const previous = await findRecord(edit.transaction, ASSETS, id);
     const updatedAt = getNextUpdatedAt(edit.nowMs, previous?.updatedAt);
+    const fields =
+      previous && initialFields
+        ? applyFormEdits(previous, initialFields, submittedFields)
+        : submittedFields;
     const asset: Asset = {
       id,
       orgId,

@@ -1,4 +1,5 @@
 import { generateQrValue, normalizeSerial } from "@/domain/asset";
+import { pickAssetFields, resolveAssetFields } from "@/domain/assetMerge";
 import { SYNC_ERROR_CODES } from "@/domain/errorCodes";
 import { validateFieldValue } from "@/domain/fieldValidation";
 import { parseMediaPath } from "@/domain/media";
@@ -38,16 +39,19 @@ function assertUniqueAsset({ organization }: WriteContext, asset: Asset) {
   }
 }
 
-export function writeAsset(context: WriteContext, id: string, body: AssetWrite) {
+export function writeAsset(
+  context: WriteContext,
+  id: string,
+  { previousValues, ...body }: AssetWrite,
+) {
   const { organization, actor, nowMs } = context;
   if (!canManage(actor.role)) throw createForbiddenError();
   assertMediaStored(context, [body.photoPath]);
 
   const previous = organization.assets.get(id);
   const updatedAt = capTimestamp(body.updatedAt, nowMs);
-  if (previous && !isLatestWrite(updatedAt, previous.updatedAt)) return previous;
 
-  const asset: Asset = {
+  let asset: Asset = {
     photoPath: null,
     name: null,
     location: null,
@@ -61,6 +65,12 @@ export function writeAsset(context: WriteContext, id: string, body: AssetWrite) 
     updatedAt,
     revision: 0,
   };
+  if (previous) {
+    const isLatest = isLatestWrite(updatedAt, previous.updatedAt);
+    const { winners } = resolveAssetFields(previous, previousValues, isLatest);
+    if (winners.length === 0) return previous;
+    asset = { ...previous, ...pickAssetFields(asset, winners), ...(isLatest && { updatedAt }) };
+  }
   assertUniqueAsset(context, asset);
   return organization.assets.save(asset);
 }

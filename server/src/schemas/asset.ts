@@ -13,19 +13,23 @@ import {
 
 const assetKindSchema = z.enum(ASSET_KINDS);
 
+const assetFieldsSchema = z.object({
+  kind: assetKindSchema,
+  brand: z.string(),
+  model: z.string(),
+  serial: z.string(),
+  qrValue: z.string(),
+  photoPath: z.string().nullable(),
+  name: z.string().nullable(),
+  location: z.string().nullable(),
+  customerName: z.string().nullable(),
+});
+
 export const assetSchema = z
   .object({
     id: idSchema,
     orgId: idSchema,
-    kind: assetKindSchema,
-    brand: z.string(),
-    model: z.string(),
-    serial: z.string(),
-    qrValue: z.string(),
-    photoPath: z.string().nullable(),
-    name: z.string().nullable(),
-    location: z.string().nullable(),
-    customerName: z.string().nullable(),
+    ...assetFieldsSchema.shape,
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
     revision: revisionSchema,
@@ -45,6 +49,10 @@ export const assetWriteSchema = z
     name: nameSchema.nullish(),
     location: nameSchema.nullish(),
     customerName: nameSchema.nullish(),
+    previousValues: assetFieldsSchema.partial().optional().openapi({
+      description:
+        "The edited fields, with their values before the edit. An existing asset keeps its other fields.",
+    }),
     updatedAt: timestampSchema,
   })
   .openapi("AssetWrite", { description: "The whole asset. The last write wins." });

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { saveAsset } from "@/services/assets/assetCommands";
 import { findAssetByCode } from "@/services/assets/assetQueries";
 import { assetFormScreen, assetsScreen, scanScreen } from "@/test/support/pages/assetScreens";
 import { fillField, findField, findText, pressButton } from "@/test/support/pages/controls";
@@ -59,6 +60,29 @@ describe("saving", () => {
     await assetFormScreen.save();
 
     expect(await findText("Equipment · Pump room B")).toBeOnTheScreen();
+  });
+
+  it("keeps a change that a sync brought while the form was open", async () => {
+    const { scenario, phone } = await openAppAsManager();
+    const asset = (await findAsset(phone, "AB-1"))!;
+    await assetsScreen.openFirstAsset();
+    await pressButton("Edit asset");
+    await fillField("Location", "Pump room B");
+    const otherPhone = await scenario.signIn(scenario.team.admin);
+    await saveAsset(otherPhone.workspace, {
+      assetId: asset.id,
+      fields: { ...asset, name: "Chiller 2" },
+    });
+    await otherPhone.sync();
+    await act(() => phone.sync());
+
+    await assetFormScreen.save();
+    await findText("Asset saved");
+
+    expect(await findAsset(phone, "AB-1")).toMatchObject({
+      name: "Chiller 2",
+      location: "Pump room B",
+    });
   });
 
   it("keeps the entries when the disk is full", async () => {

@@ -1,4 +1,5 @@
 import { generateQrValue, normalizeSerial } from "@domain/asset";
+import { pickAssetFields, resolveAssetFields } from "@domain/assetMerge";
 import { SYNC_ERROR_CODES } from "@domain/errorCodes";
 import { canManage } from "@domain/permissions";
 import { isLatestWrite } from "@domain/timestamps";
@@ -7,10 +8,15 @@ import { ApiError, createForbiddenError } from "../../errors";
 import type { Asset, AssetWrite } from "../../schemas/asset";
 import { getChangedFields, getReplacedFields, hasFields } from "../sync/fieldChanges";
 import { requireMedia } from "../sync/mediaReferences";
-import { capDeviceTime, recordAuditEvent, type WriteBatch } from "../sync/writeBatch";
+import {
+  capDeviceTime,
+  recordAuditEvent,
+  type AuditSubject,
+  type WriteBatch,
+} from "../sync/writeBatch";
 import { toAsset, type AssetRow } from "./assetRecord";
 
-type AssetFields = Pick<AssetRow, Exclude<keyof AssetWrite, "updatedAt">>;
+type AssetFields = Pick<AssetRow, Exclude<keyof AssetWrite, "updatedAt" | "previousValues">>;
 
 function getAssetFields(id: string, body: AssetWrite, stored: AssetRow | undefined): AssetFields {
   // The stored value is printed on a label, so only an explicit value or null replaces it.
@@ -45,7 +51,12 @@ function assertUniqueCodes(batch: WriteBatch, id: string, { serial, qrValue }: A
   }
 }
 
-function storeAsset(batch: WriteBatch, row: AssetRow): void {
+function storeAsset(batch: WriteBatch, asset: Omit<Asset, "revision">): AssetRow {
+  const row = {
+    ...asset,
+    normalizedSerial: normalizeSerial(asset.serial),
+    revision: batch.transaction.takeRevision(),
+  };
   const previous = batch.assetsById.get(row.id);
   if (previous) {
     batch.assetIdsBySerial.delete(previous.normalizedSerial);
@@ -55,40 +66,49 @@ function storeAsset(batch: WriteBatch, row: AssetRow): void {
   batch.assetIdsByQrValue.set(row.qrValue, row.id);
   batch.assetsById.set(row.id, row);
   batch.changedAssets.set(row.id, row);
+  return row;
+}
+
+function getAuditSubject(id: string, deviceTime: string): AuditSubject {
+  return { woId: null, entity: "asset", entityId: id, deviceTime };
+}
+
+function createAsset(batch: WriteBatch, id: string, body: AssetWrite): AssetRow {
+  const fields = getAssetFields(id, body, undefined);
+  assertUniqueCodes(batch, id, fields);
+
+  const createdAt = capDeviceTime(batch, body.updatedAt);
+  recordAuditEvent(batch, getAuditSubject(id, createdAt), "applied", fields);
+  const { orgId } = batch.transaction;
+  return storeAsset(batch, { id, orgId, ...fields, createdAt, updatedAt: createdAt });
+}
+
+function updateAsset(batch: WriteBatch, stored: AssetRow, body: AssetWrite): AssetRow {
+  const deviceTime = capDeviceTime(batch, body.updatedAt);
+  const isLatest = isLatestWrite(deviceTime, stored.updatedAt);
+  const fields = getAssetFields(stored.id, body, stored);
+  const { winners, losers } = resolveAssetFields(stored, body.previousValues, isLatest);
+  const changes = getChangedFields<AssetFields>(stored, pickAssetFields(fields, winners));
+  const supersededValues = getChangedFields<AssetFields>(stored, pickAssetFields(fields, losers));
+  const updated = { ...stored, ...changes, updatedAt: isLatest ? deviceTime : stored.updatedAt };
+  assertUniqueCodes(batch, stored.id, updated);
+
+  const subject = getAuditSubject(stored.id, deviceTime);
+  if (hasFields(supersededValues)) recordAuditEvent(batch, subject, "superseded", supersededValues);
+  if (hasFields(changes)) {
+    const oldValues = getReplacedFields<AssetFields>(stored, changes);
+    recordAuditEvent(batch, subject, "applied", changes, oldValues);
+  }
+  const isUnchanged = !hasFields(changes) && updated.updatedAt === stored.updatedAt;
+  return isUnchanged ? stored : storeAsset(batch, updated);
 }
 
 export function applyAssetWrite(batch: WriteBatch, id: string, body: AssetWrite): Asset {
-  const { actor, orgId, takeRevision } = batch.transaction;
+  const { actor } = batch.transaction;
   if (!canManage(actor.role)) throw createForbiddenError("Only a manager can edit assets.");
   if (batch.references.foreignIds.has(id)) throw createForbiddenError();
   if (body.photoPath) requireMedia(batch, body.photoPath, "photo");
 
   const stored = batch.assetsById.get(id);
-  const updatedAt = capDeviceTime(batch, body.updatedAt);
-  const fields = getAssetFields(id, body, stored);
-  const changes = stored ? getChangedFields<AssetFields>(stored, fields) : fields;
-  const subject = { woId: null, entity: "asset", entityId: id, deviceTime: updatedAt } as const;
-
-  if (stored && !isLatestWrite(updatedAt, stored.updatedAt)) {
-    if (hasFields(changes)) recordAuditEvent(batch, subject, "superseded", changes);
-    return toAsset(stored);
-  }
-  if (stored?.updatedAt === updatedAt && !hasFields(changes)) return toAsset(stored);
-  assertUniqueCodes(batch, id, fields);
-
-  const row = {
-    id,
-    orgId,
-    ...fields,
-    normalizedSerial: normalizeSerial(fields.serial),
-    createdAt: stored?.createdAt ?? updatedAt,
-    updatedAt,
-    revision: takeRevision(),
-  };
-  storeAsset(batch, row);
-  if (hasFields(changes)) {
-    const oldValues = stored && getReplacedFields<AssetFields>(stored, changes);
-    recordAuditEvent(batch, subject, "applied", changes, oldValues);
-  }
-  return toAsset(row);
+  return toAsset(stored ? updateAsset(batch, stored, body) : createAsset(batch, id, body));
 }
