@@ -22,6 +22,7 @@ import { fakeImageProcessor } from "./fakeImageProcessor";
 import { createFakePrinter } from "./fakePrinter";
 import { fakeSharing } from "./fakeSharing";
 import { persistDevSettings } from "./persistDevSettings";
+import { reportFontScale } from "./reportFontScale";
 
 const BACKGROUND_SYNC_INTERVAL_MS = 15 * 60_000;
 const SAMPLE_POSITION = { lat: 53.46731, lng: -2.32452 };
@@ -60,6 +61,7 @@ export function defineBackgroundSyncTask(runSync: () => Promise<boolean>): void 
 
 export function createServices(): DeviceServices {
   persistDevSettings();
+  reportFontScale();
   const settings = useDevSettings.getState();
   const apiUrl = settings.apiUrl ?? `http://${location.hostname}:${API_PORT}`;
   return {

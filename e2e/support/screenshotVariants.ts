@@ -1,8 +1,11 @@
+const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+
 /** The insets are those of a small Android phone, an iPhone with a notch, and an iPad. */
 const SIZES = {
-  small: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } },
-  phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-  tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+  small: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 }, fontScale: 1 },
+  phone: { ...PHONE, fontScale: 1 },
+  tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 }, fontScale: 1 },
+  "large-text": { ...PHONE, fontScale: 2 },
 };
 const COLOR_SCHEMES = ["light", "dark"] as const;
 
@@ -24,11 +27,12 @@ function selectNames<Name extends string>(variableName: string, names: readonly 
 
 export function getVariants() {
   const sizeNames = selectNames("SIZE", Object.keys(SIZES) as (keyof typeof SIZES)[]);
-  return sizeNames.flatMap((sizeName) =>
+  const variants = sizeNames.flatMap((sizeName) =>
     selectNames("SCHEME", COLOR_SCHEMES).map((colorScheme) => ({
       name: `${sizeName}-${colorScheme}`,
       colorScheme,
       ...SIZES[sizeName],
     })),
   );
+  return variants.filter(({ name }) => name !== "large-text-dark");
 }
