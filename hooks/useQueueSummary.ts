@@ -36,7 +36,7 @@ export function useQueueSummary(): QueueSummary {
       reopenedWorkOrders.length > 0 || organizations.some(({ refusedCount }) => refusedCount > 0),
     organizations,
     reopenedWorkOrders,
-    // The flag clears only after the uploads, and an upload in progress proves a connection.
+    // The flag clears at the first response, but an upload in progress already proves a connection.
     isOffline: useSyncStatus((status) => status.isOffline && status.upload === null),
     isSyncing: useSyncStatus((status) => status.isSyncing),
     errorMessage: useSyncStatus((status) => status.errorMessage),

@@ -9,7 +9,7 @@ export interface UploadProgress {
 /** What sync is doing at this moment. The queue itself is in the database. */
 export interface SyncStatus {
   isSyncing: boolean;
-  /** The last sync could not reach the server, or the network has since disconnected. */
+  /** A sync could not reach the server or the network disconnected, and no request has succeeded since. */
   isOffline: boolean;
   /** Why the last sync ended early. */
   errorMessage: string | null;

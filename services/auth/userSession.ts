@@ -54,7 +54,11 @@ export function createUserSession(options: UserSessionOptions): UserSession {
     uid,
     device,
     database,
-    api: createApiClient(device, credentials.authorize),
+    api: createApiClient(device, async (send) => {
+      const result = await credentials.authorize(send);
+      if (syncStore.getState().isOffline) syncStore.setState({ isOffline: false });
+      return result;
+    }),
     mediaMutex: new Mutex(),
     captureMutex: new Mutex(),
     requestSync: scheduler.requestSync,

@@ -10,7 +10,7 @@ import {
 } from "@/services/database/editableRecords";
 import { saveReferenceRecords } from "@/services/database/referenceRecords";
 import { LIST, toList } from "@/services/database/sql";
-import { getSyncState, saveSyncPosition } from "@/services/database/syncStates";
+import { saveSyncPosition } from "@/services/database/syncStates";
 import { rebuildWorkOrders } from "@/services/workOrders/rebuildWorkOrders";
 import {
   deleteForgottenAssets,

@@ -36,7 +36,6 @@ async function syncOrganization(
     await pushUploads(context, (upload) => syncStore.setState({ upload }));
     await pushRecords(context);
     const page = await pullPage();
-    syncStore.setState({ isOffline: false });
     isAccountStale ||= page.organization !== null || page.members.some((item) => item.uid === uid);
     hasMore = page.hasMore;
   }

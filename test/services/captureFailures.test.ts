@@ -38,7 +38,9 @@ describe.each(["camera.capture", "imageProcessor.scaleToFile", "files.moveIn"])(
     async function failCapture() {
       const order = await createAssignedOrder();
       fillDiskAfterCall(order.phone, callName);
-      const error = await captureEvidence(order.phone.workspace, order.lockSlot).catch((e) => e);
+      const error = await captureEvidence(order.phone.workspace, order.lockSlot).catch(
+        (rejection) => rejection,
+      );
       order.phone.device.disk.isFull = false;
       return { ...order, error: error as UnsavedCaptureError };
     }

@@ -1,9 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { STORAGE_FULL_MESSAGE } from "@/services/userError";
+import { getInspection } from "@/services/workOrders/inspection";
 import { saveStepInputs } from "@/services/workOrders/stepInputs";
 import { getStepValues } from "@/services/workOrders/stepState";
 import { createAssignedOrder } from "@/test/support/assignedOrder";
+import { DEFAULT_STEPS } from "@/test/support/checklists";
 import { completeSteps } from "@/test/support/inspectionActions";
 import { findField, findText, pressButton, waitUntil } from "@/test/support/pages/controls";
 import { stepScreen } from "@/test/support/pages/inspectionScreens";
@@ -59,6 +61,34 @@ it("saves at once when the app goes to the background", async () => {
   await act(async () => phone.device.syncTriggers.emitAppStateChange(false));
 
   expect(await getValues()).toEqual({ voltage: 24 });
+});
+
+it("keeps the text being typed when the sign-in expires", async () => {
+  const { scenario, phone, woId } = await openMeasureStep();
+  const { database, orgId, uid } = phone.workspace;
+  await stepScreen.enterMeasurement("Voltage", "24");
+
+  scenario.api.accounts.endSignIns(uid);
+  await act(async () => phone.device.setOffline(false));
+  await findField("Password");
+
+  const inspection = await database.read((reader) => getInspection(reader, orgId, woId));
+  expect(getStepValues(inspection, "measure")).toEqual({ voltage: 24 });
+});
+
+it("keeps the text being typed when the organization changes", async () => {
+  const { scenario, phone, woId } = await openMeasureStep();
+  const { database, orgId, uid } = phone.workspace;
+  const otherTeam = await scenario.api.createTeam(DEFAULT_STEPS, "Eastbank");
+  scenario.api.addMember(otherTeam.orgId, uid, "technician");
+  await stepScreen.enterMeasurement("Voltage", "24");
+
+  phone.device.network.isOffline = false;
+  await act(() => phone.runtime.session.refreshAccount(otherTeam.orgId));
+  await findText("Eastbank");
+
+  const inspection = await database.read((reader) => getInspection(reader, orgId, woId));
+  expect(getStepValues(inspection, "measure")).toEqual({ voltage: 24 });
 });
 
 it("opens the next step straight after the last keystroke", async () => {

@@ -66,6 +66,24 @@ describe("retries", () => {
     expect(await phone.listQueue()).toEqual([]);
   });
 
+  it("stops showing offline at the first accepted request", async () => {
+    const { phone, lockSlot } = await createAssignedOrder();
+    const { syncStore } = phone.state.userSession;
+    await captureEvidence(phone.workspace, lockSlot);
+    phone.device.setOffline(true);
+    await phone.sync();
+    let isOfflineAfterUpload;
+    phone.device.network.interceptNext("/batch", (request, send) => {
+      isOfflineAfterUpload = syncStore.getState().isOffline;
+      return send(request);
+    });
+
+    phone.device.setOffline(false);
+    await phone.sync();
+
+    expect(isOfflineAfterUpload).toBe(false);
+  });
+
   it.each([429, 500, 503])("retries later after status %i", async (status) => {
     const { phone, lockSlot } = await createAssignedOrder();
     await captureEvidence(phone.workspace, lockSlot);
