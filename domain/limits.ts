@@ -1,4 +1,4 @@
-const MEBIBYTE = 1024 * 1024;
+export const MEBIBYTE = 1024 * 1024;
 
 /** The server refuses input past these limits, and the app never queues such input. */
 export const LIMITS = {

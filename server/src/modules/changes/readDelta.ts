@@ -15,15 +15,8 @@ import {
   isLostBy,
   type RevisionRange,
 } from "./conditions";
-import {
-  countOrdersThatFit,
-  PAGE_ROW_COUNT,
-  PAGE_WHOLE_ORDER_COUNT,
-  selectAssets,
-  selectResults,
-  selectWorkOrders,
-  type PageRecords,
-} from "./records";
+import { countOrdersThatFit, findRangeThatFits, PAGE_WHOLE_ORDER_COUNT } from "./pageSize";
+import { selectAssets, selectResults, selectWorkOrders, type PageRecords } from "./records";
 import { selectChangedTemplates, selectReferenceData } from "./referenceData";
 
 /**
@@ -59,19 +52,14 @@ async function findGainedOrders(
   };
 }
 
-/**
- * Reads the changes after `afterRevision`, up to the returned revision. Each changed row has its own
- * revision, so limiting the range limits the page.
- */
+/** Reads one page of the changes after `afterRevision`, up to the returned revision. */
 export async function readDelta(
   transaction: OrganizationTransaction,
   afterRevision: number,
 ): Promise<{ records: PageRecords; revision: number }> {
   const { db, actor } = transaction;
-  const { gainedIds, range } = await findGainedOrders(transaction, {
-    after: afterRevision,
-    upTo: Math.min(transaction.revision, afterRevision + PAGE_ROW_COUNT),
-  });
+  const largestRange = await findRangeThatFits(transaction, afterRevision);
+  const { gainedIds, range } = await findGainedOrders(transaction, largestRange);
   const isVisible = or(isFollowedBy(actor), isCompleted);
 
   const [referenceData, templates, changedAssets, orders, results, lostOrders] = await Promise.all([

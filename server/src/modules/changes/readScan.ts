@@ -10,23 +10,28 @@ import { isActive, isCompleted, isFollowedBy, isLostBy } from "./conditions";
 import type { Cursor, ScanPhase } from "./cursor";
 import {
   countOrdersThatFit,
+  countRecordsThatFit,
+  orderByteCount,
   PAGE_ROW_COUNT,
   PAGE_WHOLE_ORDER_COUNT,
-  selectAssets,
-  selectResults,
-  selectWorkOrders,
-  type PageRecords,
-} from "./records";
+} from "./pageSize";
+import { selectAssets, selectResults, selectWorkOrders, type PageRecords } from "./records";
 import { selectChangedTemplates } from "./referenceData";
 
-export interface ScanPage {
+interface ScanPage {
   records: Partial<PageRecords>;
   /** Null when the phase is finished. */
   afterId: string | null;
 }
 
-/** A summary holds every reading of its order, so it is several times the size of other rows. */
+/** A summary has several times the columns of other rows. */
 const PAGE_SUMMARY_COUNT = 1000;
+
+/** Returns the last of `sentIds`, or null when the phase has no more rows. */
+function getNextAfterId(sentIds: string[], candidateCount: number, limit: number): string | null {
+  const isFinished = sentIds.length === candidateCount && candidateCount < limit;
+  return isFinished ? null : (sentIds.at(-1) ?? null);
+}
 
 function isAfterCursor(idColumn: PgColumn, { afterId }: Cursor): SQL | undefined {
   return afterId === null ? undefined : gt(idColumn, afterId);
@@ -65,10 +70,9 @@ async function readActiveOrders(
   const assetIds = orders.map(({ assetId }) => assetId);
   const orderAssets = await selectAssets(transaction, equalsAny(assets.id, assetIds));
 
-  const isFinished = ids.length === candidateIds.length && ids.length < PAGE_WHOLE_ORDER_COUNT;
   return {
     records: { ...results, workOrders: orders, assets: orderAssets, templates },
-    afterId: isFinished ? null : (ids.at(-1) ?? null),
+    afterId: getNextAfterId(ids, candidateIds.length, PAGE_WHOLE_ORDER_COUNT),
   };
 }
 
@@ -95,9 +99,18 @@ async function readCompletedOrders(
   transaction: OrganizationTransaction,
   cursor: Cursor,
 ): Promise<ScanPage> {
-  const ids = await findOrderIds(transaction, cursor, isCompleted, PAGE_SUMMARY_COUNT);
+  const candidates = await transaction.db
+    .select({ id: workOrders.id, byteCount: orderByteCount })
+    .from(workOrders)
+    .where(and(isCompleted, isAfterCursor(workOrders.id, cursor)))
+    .orderBy(workOrders.id)
+    .limit(PAGE_SUMMARY_COUNT);
+  const ids = candidates.slice(0, countRecordsThatFit(candidates)).map(({ id }) => id);
   const orders = await selectWorkOrders(transaction, equalsAny(workOrders.id, ids));
-  return { records: { workOrders: orders }, afterId: ids[PAGE_SUMMARY_COUNT - 1] ?? null };
+  return {
+    records: { workOrders: orders },
+    afterId: getNextAfterId(ids, candidates.length, PAGE_SUMMARY_COUNT),
+  };
 }
 
 /**

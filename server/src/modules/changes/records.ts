@@ -1,7 +1,6 @@
-import { eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
-import { equalsAny } from "../../database/lookup";
 import type { OrganizationTransaction } from "../../database/organizationTransaction";
 import { assets } from "../../database/schema/assets";
 import { formatIsoTimestamp } from "../../database/schema/columns";
@@ -41,11 +40,6 @@ export const EMPTY_RECORDS: PageRecords = {
   groups: [],
   removedWorkOrderIds: [],
 };
-
-/** The rows of one page. An order that is sent whole can take a page past it. */
-export const PAGE_ROW_COUNT = 2000;
-/** The most orders that one page sends whole, with all their results. */
-export const PAGE_WHOLE_ORDER_COUNT = 200;
 
 const { signatures, fieldUpdatedAt, ...summaryColumns } = getTableColumns(workOrders);
 
@@ -90,33 +84,4 @@ export async function selectResults(
     db.select().from(evidence).where(getCondition(evidence)),
   ]);
   return { stepResultsJson, evidence: evidenceRows.map(toEvidence) };
-}
-
-/**
- * Returns how many of `workOrderIds`, counted from the first, fit in one page together with their
- * results. It is at least one, so that paging always advances.
- */
-export async function countOrdersThatFit(
-  { db }: OrganizationTransaction,
-  workOrderIds: readonly string[],
-): Promise<number> {
-  if (workOrderIds.length <= 1) return workOrderIds.length;
-
-  const rows = await db
-    .select({
-      id: workOrders.id,
-      stepResultCount: db.$count(stepResults, eq(stepResults.woId, workOrders.id)),
-      evidenceCount: db.$count(evidence, eq(evidence.woId, workOrders.id)),
-    })
-    .from(workOrders)
-    .where(equalsAny(workOrders.id, workOrderIds));
-  const rowCountsById = new Map(
-    rows.map((row) => [row.id, 1 + row.stepResultCount + row.evidenceCount]),
-  );
-
-  let rowCount = 0;
-  const lastIndex = workOrderIds.findIndex(
-    (id) => (rowCount += rowCountsById.get(id) ?? 0) >= PAGE_ROW_COUNT,
-  );
-  return lastIndex === -1 ? workOrderIds.length : lastIndex + 1;
 }

@@ -8,6 +8,7 @@ import { users } from "../../database/schema/users";
 import { workOrders } from "../../database/schema/workOrders";
 import type { Database } from "../../database/transaction";
 import type { ChecklistTemplate } from "../../schemas/template";
+import { ORGANIZATION_COLUMNS } from "../organizationSettings/settings";
 import { isInRange, type RevisionRange } from "./conditions";
 import type { PageRecords } from "./records";
 
@@ -18,13 +19,7 @@ export async function selectReferenceData(
 ): Promise<Pick<PageRecords, "organization" | "members" | "groups" | "rootCauses">> {
   const [[organization = null], memberRows, groupRows, rootCauseRows] = await Promise.all([
     db
-      .select({
-        id: organizations.id,
-        name: organizations.name,
-        requireTotp: organizations.requireTotp,
-        logoPath: organizations.logoPath,
-        createdAt: organizations.createdAt,
-      })
+      .select(ORGANIZATION_COLUMNS)
       .from(organizations)
       .where(isInRange(organizations.revision, range)),
     db

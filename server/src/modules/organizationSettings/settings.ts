@@ -24,7 +24,7 @@ export const organizationChangesSchema = z
 
 type OrganizationChanges = z.infer<typeof organizationChangesSchema>;
 
-const ORGANIZATION_COLUMNS = {
+export const ORGANIZATION_COLUMNS = {
   id: organizations.id,
   name: organizations.name,
   requireTotp: organizations.requireTotp,
