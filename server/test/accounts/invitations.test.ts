@@ -161,3 +161,37 @@ describe("DELETE /orgs/{org}/invitations/{id}", () => {
     expect((await server.request("DELETE", `${path}/${id}`, { as: team.admin })).status).toBe(403);
   });
 });
+
+describe("a pending invitation", () => {
+  async function inviteAsSecondAdmin() {
+    const admin = await insertMember(server, team.orgId, { role: "admin" });
+    const body = { email: generateEmail(), role: "admin" };
+    await server.request("POST", path, { as: admin, body });
+    const adminPath = `/orgs/${team.orgId}/members/${admin.uid}`;
+    return { adminPath, code: await receiveCode(body.email) };
+  }
+
+  it("is revoked when its sender is removed", async () => {
+    const { adminPath, code } = await inviteAsSecondAdmin();
+
+    await server.request("DELETE", adminPath, { as: team.admin });
+
+    expect((await previewInvitation(server, code)).body.state).toBe("revoked");
+  });
+
+  it("is revoked when its sender is demoted", async () => {
+    const { adminPath, code } = await inviteAsSecondAdmin();
+
+    await server.request("PATCH", adminPath, { as: team.admin, body: { role: "manager" } });
+
+    expect((await previewInvitation(server, code)).body.state).toBe("revoked");
+  });
+
+  it("stays valid when its sender's groups change", async () => {
+    const { adminPath, code } = await inviteAsSecondAdmin();
+
+    await server.request("PATCH", adminPath, { as: team.admin, body: { groupIds: [] } });
+
+    expect((await previewInvitation(server, code)).body.state).toBe("pending");
+  });
+});

@@ -18,10 +18,15 @@ import {
   MINUTE_MS,
   refreshTokens,
 } from "./support/accounts";
+import { createFakeIdentityProvider } from "./support/fakeIdentityProvider";
 import { getLink, startSmtpInbox } from "./support/smtpInbox";
 
 const inbox = await startSmtpInbox();
-const server = await createTestServer({ environment: { SMTP_URL: inbox.url } });
+const { createCredential, settings } = await createFakeIdentityProvider();
+const server = await createTestServer({
+  environment: { SMTP_URL: inbox.url },
+  overrides: { identityProviders: { apple: settings, google: settings, appleGrants: null } },
+});
 const serverWithoutMail = await createTestServer();
 
 function requestReset(email: string, target = server) {
@@ -120,6 +125,17 @@ describe("POST /auth/password/reset", () => {
     await resetPassword(await receiveResetCode(user.email));
 
     expect((await refreshTokens(server, user.refreshToken)).status).toBe(401);
+  });
+
+  it("unlinks a provider, which someone with the old password may have linked", async () => {
+    const user = await createSignedInUser(server);
+    const body = await createCredential("google");
+    await server.request("POST", "/me/identities/google", { as: user, body });
+
+    await resetPassword(await receiveResetCode(user.email));
+
+    const { accessToken } = (await server.request("POST", "/auth/google", { body })).body;
+    expect((await getCaller(server, accessToken)).uid).not.toBe(user.uid);
   });
 
   it("accepts a code once", async () => {

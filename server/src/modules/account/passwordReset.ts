@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm";
 import { ACCOUNT_ERROR_CODES } from "@domain/account";
 import { formatWebLink } from "@domain/accountLinks";
 
+import { identities } from "../../database/schema/credentials";
 import { users } from "../../database/schema/users";
 import { runAccountTransaction } from "../../database/transaction";
 import type { Dependencies } from "../../dependencies";
@@ -16,6 +17,7 @@ import {
 import { hashPassword } from "../auth/passwords";
 import { endUserSessions, startSessionOrChallenge } from "../auth/sessions";
 import { findPasswordUser, loadUser, lockUser } from "../auth/users";
+import { findStoredAppleGrant, revokeStoredAppleGrant } from "../identities/storedAppleGrants";
 import type { MailMessage } from "../mail/mailer";
 import { renderLinkEmail } from "../mail/renderEmail";
 import { requireMailer } from "../mail/requireMailer";
@@ -43,7 +45,10 @@ export async function requestPasswordReset(
     .catch((error: unknown) => logger.error({ err: error }, "Password reset email failed"));
 }
 
-/** Sets the password, ends every sign-in and starts a new one. */
+/**
+ * Sets the password, ends every sign-in and starts a new one. It also unlinks Apple and Google,
+ * because whoever had the old password could have linked their own identity to keep access.
+ */
 export async function resetPassword(
   dependencies: Dependencies,
   code: string,
@@ -61,15 +66,26 @@ export async function resetPassword(
   const passwordHash = await hashPassword(password);
   await dependencies.rateLimits.reset("wrongPasswordsByEmail", email);
 
-  return runAccountTransaction(dependencies, uid, async (transaction) => {
-    const user = await lockUser(transaction, uid);
-    if (!(await consumeOneTimeToken(transaction, "password_reset", code))) {
-      throw createInvalidResetCodeError();
-    }
-    await transaction.db.update(users).set({ passwordHash }).where(eq(users.id, uid));
-    await endUserSessions(transaction, uid);
-    return startSessionOrChallenge(dependencies, transaction, user);
-  });
+  const { result, appleGrant } = await runAccountTransaction(
+    dependencies,
+    uid,
+    async (transaction) => {
+      const user = await lockUser(transaction, uid);
+      if (!(await consumeOneTimeToken(transaction, "password_reset", code))) {
+        throw createInvalidResetCodeError();
+      }
+      await transaction.db.update(users).set({ passwordHash }).where(eq(users.id, uid));
+      await endUserSessions(transaction, uid);
+      const storedGrant = await findStoredAppleGrant(transaction, uid);
+      await transaction.db.delete(identities).where(eq(identities.uid, uid));
+      return {
+        result: await startSessionOrChallenge(dependencies, transaction, user),
+        appleGrant: storedGrant,
+      };
+    },
+  );
+  if (appleGrant) await revokeStoredAppleGrant(dependencies, appleGrant);
+  return result;
 }
 
 function createInvalidResetCodeError(): ApiError {
@@ -88,6 +104,6 @@ function renderPasswordResetEmail(publicUrl: string, to: string, code: string): 
     codeInstructions: "Or tap “Forgot password?” in the app and paste this code:",
     code,
     footnote:
-      "The link works once, for 1 hour. If you didn't ask for it, ignore this email: your password stays the same.",
+      "The link works once, for 1 hour. After a reset, link Apple or Google again in Settings if you use them. If you didn't ask for it, ignore this email: your password stays the same.",
   });
 }

@@ -46,7 +46,10 @@ passwordRoutes.openapi(
       body: describeJsonBody(z.object({ code: secretSchema, password: newPasswordSchema })),
     },
     responses: {
-      200: describeJsonResponse(signInResultSchema, "Every earlier sign-in has ended."),
+      200: describeJsonResponse(
+        signInResultSchema,
+        "Every earlier sign-in has ended, and Apple and Google are unlinked.",
+      ),
       ...describeErrors(422),
     },
   }),

@@ -33,7 +33,7 @@ export async function findStoredAppleGrant(
   return identity?.encryptedRefreshToken ?? null;
 }
 
-/** A failure is only logged: Apple requires the account's deletion to go ahead regardless. */
+/** A failure is only logged: the account's deletion or reset must go ahead regardless. */
 export async function revokeStoredAppleGrant(
   { config, identityProviders, logger }: Dependencies,
   encryptedRefreshToken: string,

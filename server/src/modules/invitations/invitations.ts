@@ -89,6 +89,17 @@ export async function revokeInvitation(
   await db.update(invitations).set({ status: "revoked" }).where(eq(invitations.id, id));
 }
 
+/** An admin who loses the role must not get it back through an invitation that they sent. */
+export async function revokeInvitationsSentBy(
+  { db }: OrganizationWriteTransaction,
+  uid: string,
+): Promise<void> {
+  await db
+    .update(invitations)
+    .set({ status: "revoked" })
+    .where(and(eq(invitations.invitedBy, uid), eq(invitations.status, "pending")));
+}
+
 async function assertNotMember({ db }: OrganizationTransaction, email: string): Promise<void> {
   const [member] = await db
     .select({ uid: members.uid })

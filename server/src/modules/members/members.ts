@@ -10,6 +10,7 @@ import { members } from "../../database/schema/organizations";
 import { users } from "../../database/schema/users";
 import { ApiError, createForbiddenError } from "../../errors";
 import { checkGroupIds } from "../groups/groups";
+import { revokeInvitationsSentBy } from "../invitations/invitations";
 import type { MemberChanges, MemberDetail } from "./schemas";
 
 /** Returns the active members, by name. */
@@ -24,7 +25,10 @@ export async function updateMember(
 ): Promise<MemberDetail> {
   const member = await loadMember(transaction, uid);
   const role = changes.role ?? member.role;
-  if (role !== "admin") await assertNotLastAdmin(transaction, member);
+  if (role !== "admin") {
+    await assertNotLastAdmin(transaction, member);
+    await revokeInvitationsSentBy(transaction, uid);
+  }
   const groupIds = await checkGroupIds(transaction, changes.groupIds ?? member.groupIds);
 
   await transaction.db
@@ -39,6 +43,7 @@ export async function removeMember(
   uid: string,
 ): Promise<void> {
   await assertNotLastAdmin(transaction, await loadMember(transaction, uid));
+  await revokeInvitationsSentBy(transaction, uid);
   await transaction.db
     .update(members)
     .set({ active: false, groupIds: [], revision: transaction.takeRevision() })
