@@ -22,11 +22,6 @@ async function createDatabase(databaseUrl: string, databaseName: string): Promis
   }
 }
 
-/** Returns the name of the database that `databaseUrl` selects, with `pg`'s defaults applied. */
-export function getDatabaseName(databaseUrl: string): string {
-  return String(createClient(databaseUrl).database);
-}
-
 /** Creates the database when it is missing. Throws one line when PostgreSQL is unreachable. */
 export async function ensureDatabase(databaseUrl: string): Promise<void> {
   const client = createClient(databaseUrl);
@@ -34,7 +29,7 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
     await client.connect();
   } catch (error) {
     if (error instanceof DatabaseError && error.code === MISSING_DATABASE_CODE) {
-      return await createDatabase(databaseUrl, getDatabaseName(databaseUrl));
+      return await createDatabase(databaseUrl, String(client.database));
     }
     const { message, code } = error as NodeJS.ErrnoException;
     throw new Error(

@@ -3,17 +3,18 @@ import type { AddressInfo } from "node:net";
 
 import { serve } from "@hono/node-server";
 
+import { parseConfig } from "../src/config";
 import { migrateDatabase } from "../src/database/migrate";
 import { createDependencies } from "../src/dependencies";
 import { createConsoleMailer } from "./consoleMailer";
 import { createDevApp } from "./createDevApp";
-import { loadDevConfig } from "./devConfig";
+import { loadDevEnvironment } from "./devEnvironment";
 import { ensureDatabase } from "./ensureDatabase";
 import { createFakeIdentityIssuer } from "./fakeIdentityIssuer";
 import { seedEmptyDatabase } from "./seed/seedDatabase";
 
 async function startDevServer(): Promise<void> {
-  const config = loadDevConfig();
+  const config = parseConfig(loadDevEnvironment());
   await ensureDatabase(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL);
 

@@ -1,8 +1,6 @@
 import { existsSync } from "node:fs";
 
-const ENVIRONMENT_FILE = ".env";
-
-/** Adds the working directory's `.env` to `process.env`. A variable that is already set wins. */
-export function loadEnvironmentFile(): void {
-  if (existsSync(ENVIRONMENT_FILE)) process.loadEnvFile(ENVIRONMENT_FILE);
+/** Adds the file's variables to `process.env`. A variable that is already set wins. */
+export function loadEnvironmentFile(filePath = ".env"): void {
+  if (existsSync(filePath)) process.loadEnvFile(filePath);
 }

@@ -1,10 +1,10 @@
 import { readFile, stat, writeFile } from "node:fs/promises";
 import { resolve } from "node:path";
 
+import { MEBIBYTE } from "@domain/limits";
+
 import { CommandError, describeError } from "./commandError";
 import type { Terminal } from "./terminal";
-
-const MEBIBYTE = 1024 * 1024;
 
 const REASON_BY_ERROR_CODE: Record<string, string> = {
   ENOENT: "no such file or directory",

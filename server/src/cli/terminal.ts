@@ -11,6 +11,16 @@ export interface Terminal {
 
 const COLUMN_GAP = "  ";
 
+export function createProcessTerminal(environment: Terminal["environment"]): Terminal {
+  return {
+    environment,
+    // `npm run` changes to the package's directory and records the user's in INIT_CWD.
+    workingDirectory: process.env.INIT_CWD ?? process.cwd(),
+    printOutput: (text) => console.log(text),
+    printMessage: (text) => console.error(text),
+  };
+}
+
 /** Names come from users, and a control character in one could rewrite the operator's screen. */
 export function escapeControlCharacters(text: string): string {
   return text.replace(

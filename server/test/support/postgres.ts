@@ -1,13 +1,10 @@
 import { randomBytes } from "node:crypto";
-import { existsSync } from "node:fs";
-import { fileURLToPath } from "node:url";
 
 import { Client } from "pg";
 
-const environmentFile = fileURLToPath(new URL("../../../.env", import.meta.url));
-if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
+import { loadDevEnvironment } from "../../dev/devEnvironment";
 
-const SERVER_URL = process.env.DATABASE_URL || "postgres://postgres:postgres@127.0.0.1:5432";
+const SERVER_URL = loadDevEnvironment().DATABASE_URL;
 
 export function getDatabaseUrl(databaseName: string) {
   const url = new URL(SERVER_URL);
