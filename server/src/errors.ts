@@ -1,7 +1,7 @@
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 import type { z } from "zod";
 
-export interface ErrorBody {
+interface ErrorBody {
   code: string;
   message: string;
   existingAssetId?: string;
@@ -41,9 +41,12 @@ export function createInvalidRequestError(message: string): ApiError {
 
 const MAX_REPORTED_ISSUE_COUNT = 3;
 
-export function createValidationError(error: z.core.$ZodError): ApiError {
+/** `pathPrefix` says where in the request the invalid values are. */
+export function createValidationError(error: z.core.$ZodError, pathPrefix = ""): ApiError {
   const problems = error.issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
-    .map(({ path, message }) => (path.length > 0 ? `${path.join(".")}: ${message}` : message));
+    .map(({ path, message }) =>
+      path.length > 0 ? `${pathPrefix}${path.join(".")}: ${message}` : message,
+    );
   return createInvalidRequestError(problems.join("; "));
 }

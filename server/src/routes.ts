@@ -64,6 +64,14 @@ routes.openAPIRegistry.registerComponent("securitySchemes", BEARER_SCHEME_NAME, 
 export function buildOpenApiDocument(): object {
   return routes.getOpenAPI31Document({
     openapi: "3.1.0",
-    info: { title: "Torquemark API", version: "1.0.0" },
+    info: {
+      title: "Torquemark API",
+      version: "1.0.0",
+      description:
+        "Sign in with `POST /auth/login` and send `accessToken` as a bearer token. It lasts 15 " +
+        "minutes. `GET /me/memberships` lists the organization IDs. The client picks the " +
+        "lowercase UUID of a new asset, work order or evidence record. Times are ISO 8601 with " +
+        "an offset. An error is `{ code, message }`.",
+    },
   });
 }

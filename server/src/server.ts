@@ -16,7 +16,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** A 300 MB video on a slow mobile connection outlasts Node's default of 5 minutes. */
 const REQUEST_TIMEOUT_MS = 3_600_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops accepting requests, lets running ones finish, then closes the dependencies. */
   stop(): Promise<void>;

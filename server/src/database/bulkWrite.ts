@@ -4,7 +4,7 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { escapeIdentifier, type PoolClient } from "pg";
 
 /** Rows for one table, to pass to `executeBulkWrites`. */
-export interface BulkWrite {
+interface BulkWrite {
   rowCount: number;
   /** Returns the statement. It passes each value to `addParameter`, which returns its placeholder. */
   buildSql(addParameter: (value: string) => string, serialize: (value: unknown) => string): string;

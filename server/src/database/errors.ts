@@ -1,8 +1,6 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { DatabaseError } from "pg";
 
-const UNIQUE_VIOLATION = "23505";
-
 /** Connection failure, rollback, lack of resources, shutdown, read-only standby, no database. */
 const TRANSIENT_SQL_STATE_PATTERN = /^(08|40|53|55000|57|25006|3D000)/;
 const NETWORK_ERROR_CODE_PATTERN =
@@ -11,24 +9,11 @@ const NETWORK_ERROR_CODE_PATTERN =
 const LOST_CONNECTION_MESSAGE_PATTERN =
   /^Connection terminated|is not queryable|^timeout exceeded when trying to connect/;
 
-function unwrapError(error: unknown): unknown {
-  return error instanceof DrizzleQueryError ? error.cause : error;
-}
-
 /** True when the same request can succeed later. */
 export function isTransientDatabaseError(error: unknown): boolean {
-  const cause = unwrapError(error);
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
   if (cause instanceof DatabaseError) return TRANSIENT_SQL_STATE_PATTERN.test(cause.code ?? "");
   if (!(cause instanceof Error)) return false;
   if ("code" in cause) return NETWORK_ERROR_CODE_PATTERN.test(String(cause.code));
   return LOST_CONNECTION_MESSAGE_PATTERN.test(cause.message);
-}
-
-export function isUniqueViolation(error: unknown, constraintName: string): boolean {
-  const cause = unwrapError(error);
-  return (
-    cause instanceof DatabaseError &&
-    cause.code === UNIQUE_VIOLATION &&
-    cause.constraint === constraintName
-  );
 }

@@ -49,7 +49,7 @@ export interface OrganizationWriteTransaction extends OrganizationTransaction {
 /** The results of the `enter_organization` and `is_session_live` SQL functions. */
 interface AccessRow {
   revision: string | null;
-  denial: "unknown_user" | "not_member" | "removed" | "totp_required" | null;
+  denial: "not_member" | "removed" | "totp_required" | null;
   role: Role;
   group_ids: string[];
   former_group_ids: string[];

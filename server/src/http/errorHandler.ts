@@ -7,9 +7,14 @@ import type { AppEnvironment } from "./environment";
 
 /** Hono's validators throw `HTTPException` for a body that they cannot read. */
 function convertHttpException({ status, message }: HTTPException): ApiError {
-  if (status === 400) return new ApiError(400, "invalid_json", "The request body is malformed.");
+  if (status === 400)
+    return new ApiError(400, "invalid_json", "The request body is not valid JSON.");
   if (status === 415) {
-    return new ApiError(415, "unsupported_media_type", "This content type is not accepted.");
+    return new ApiError(
+      415,
+      "unsupported_media_type",
+      "Send the body as JSON, with Content-Type: application/json.",
+    );
   }
   return createInvalidRequestError(message);
 }

@@ -10,6 +10,12 @@ import { getAccess } from "./organizationAccess";
 export const orgParamsSchema = z.object({ org: idSchema });
 export const orgRecordParamsSchema = z.object({ org: idSchema, id: idSchema });
 
+const PATH_PREFIX_BY_TARGET: Record<string, string> = {
+  param: "Path parameter ",
+  query: "Query parameter ",
+  header: "Header ",
+};
+
 /** Throws 403 for a caller outside the path's organization, which takes precedence over 422. */
 async function assertMembership(c: Context<AppEnvironment>): Promise<void> {
   const orgId = idSchema.safeParse(c.req.param("org")).data;
@@ -22,7 +28,7 @@ export function createRouter(): OpenAPIHono<AppEnvironment> {
     defaultHook: async (result, c) => {
       if (result.success) return;
       await assertMembership(c);
-      throw createValidationError(result.error);
+      throw createValidationError(result.error, PATH_PREFIX_BY_TARGET[result.target]);
     },
   });
 }

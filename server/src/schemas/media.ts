@@ -11,4 +11,3 @@ export const shareLinkSchema = z
   .openapi("ShareLink");
 
 export type StoredMedia = z.infer<typeof storedMediaSchema>;
-export type ShareLink = z.infer<typeof shareLinkSchema>;

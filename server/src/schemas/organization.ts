@@ -53,6 +53,5 @@ export const membershipSchema = z
   .openapi("Membership");
 
 export type Organization = z.infer<typeof organizationSchema>;
-export type Member = z.infer<typeof memberSchema>;
 export type Group = z.infer<typeof groupSchema>;
 export type Membership = z.infer<typeof membershipSchema>;

@@ -25,7 +25,9 @@ export const timestampSchema = z.iso
   .datetime({ offset: true })
   .refine(isSupportedTimestamp, "must be between the years 1970 and 2999");
 
-export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+export const SHA256_PATTERN = /^[0-9a-f]{64}$/;
+
+export const sha256Schema = z.string().regex(SHA256_PATTERN);
 
 export const textSchema = z
   .string()

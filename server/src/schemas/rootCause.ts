@@ -4,7 +4,7 @@ import { ROOT_CAUSE_CATEGORIES } from "@domain/rootCause";
 
 import { idSchema, nameSchema } from "./primitives";
 
-export const rootCauseCategorySchema = z.enum(ROOT_CAUSE_CATEGORIES);
+const rootCauseCategorySchema = z.enum(ROOT_CAUSE_CATEGORIES);
 
 export const rootCauseSchema = z
   .object({

@@ -26,7 +26,7 @@ function isStepValues(values: unknown): boolean {
 }
 
 // A batch holds tens of thousands of values, and `z.record` would copy each of them.
-export const stepValuesSchema = z
+const stepValuesSchema = z
   .custom<StepValues>(
     isStepValues,
     `must map field IDs to numbers, booleans or texts of at most ${LIMITS.textLength} characters`,

@@ -101,7 +101,13 @@ export const workOrderWriteSchema = z
     // Sent with `status: "completed"`.
     closedAt: timestampSchema.optional(),
     reportPath: mediaPathSchema.optional(),
-    reportDigest: sha256Schema.optional(),
+    reportDigest: sha256Schema.optional().openapi({
+      description:
+        "The SHA-256 of these compact JSON arrays, joined by line feeds, as UTF-8: " +
+        "`[assetId, rootCauseId, diagnosisNotes, flagged]`; then the sorted lines " +
+        "`[stepId, fieldId, value]`; then, for evidence that is not deleted, the sorted lines " +
+        "`[id, stepId, slotId, sha256, marks]`, with each mark as `[tool, points]`.",
+    }),
     signatures: z.array(signatureSchema).max(SIGNER_ROLES.length).optional(),
   })
   .openapi("WorkOrderWrite", {
@@ -119,7 +125,6 @@ export const workOrderDetailSchema = workOrderSchema
   })
   .openapi("WorkOrderDetail");
 
-export type Recurrence = z.infer<typeof recurrenceSchema>;
 export type WorkOrder = z.infer<typeof workOrderSchema>;
 export type WorkOrderWrite = z.infer<typeof workOrderWriteSchema>;
 export type WorkOrderDetail = z.infer<typeof workOrderDetailSchema>;

@@ -85,6 +85,12 @@ describe("an error has a code and a message", () => {
   });
 });
 
+it("names the content type to send in place of a form", async () => {
+  const headers = { "content-type": "application/x-www-form-urlencoded" };
+
+  expect((await postBatchText("{}", headers)).body.message).toContain("application/json");
+});
+
 describe("an access token", () => {
   it("is refused after its lifetime, also when it was accepted before", async () => {
     const headers = await server.getAuthHeaders(team.manager);

@@ -157,6 +157,29 @@ describe("POST /media", () => {
     expect((await requestUpload(server, team.technician, buildPdf(), "abc")).status).toBe(422);
   });
 
+  it("says where orgId and sha256 belong when they are form fields", async () => {
+    const file = buildPdf();
+    const body = buildForm(file);
+    body.set("orgId", team.orgId);
+    body.set("sha256", computeSha256(file.content));
+    const headers = await server.getAuthHeaders(team.technician);
+
+    const response = await server.app.request("/media", { method: "POST", headers, body });
+
+    expect((await response.json()).message).toBe(
+      "Query parameter orgId: must be the organization's ID; " +
+        "Query parameter sha256: must be the file's SHA-256, as 64 lowercase hexadecimal digits",
+    );
+  });
+
+  it("names the accepted content types when the file declares none", async () => {
+    const file = { ...buildPdf(), contentType: "application/octet-stream" };
+
+    const response = await requestUpload(server, team.technician, file);
+
+    expect(response.body.message).toContain("application/pdf");
+  });
+
   it("refuses a signed-out caller", async () => {
     const query = `orgId=${team.orgId}&sha256=${"0".repeat(64)}`;
 

@@ -5,7 +5,7 @@ import type { TestServer } from "../support/testServer";
 
 type OrderOverrides = Parameters<typeof insertWorkOrder>[2];
 
-export const CLOSED_AT = "2026-03-04T13:52:00.000Z";
+const CLOSED_AT = "2026-03-04T13:52:00.000Z";
 export const RECEIVED_AT = "2026-03-04T15:10:00.000Z";
 
 /** Inserts a completed order with an uploaded PDF. By default both of its checks pass. */

@@ -6,13 +6,13 @@ import busboy, { type Busboy } from "busboy";
 import type { Context } from "hono";
 
 import { SYNC_ERROR_CODES } from "@domain/errorCodes";
+import { MEBIBYTE } from "@domain/limits";
 
 import { ApiError, createInvalidRequestError } from "../../errors";
 
 const FILE_FIELD_NAME = "file";
 /** An upper bound for the boundaries and part headers around the file. */
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
-const MEBIBYTE = 1024 * 1024;
 
 /** Documents the body for `createRoute`. A zod schema would make Hono buffer it for validation. */
 export const MULTIPART_FILE_BODY = {

@@ -1,16 +1,25 @@
 import { createRoute, z } from "@hono/zod-openapi";
 
+import { MEDIA_CONTENT_TYPES } from "@domain/media";
+
 import { checkAccess, runOrganizationRead } from "../../database/organizationTransaction";
 import { authenticated } from "../../http/authentication";
 import { getAccess } from "../../http/organizationAccess";
 import { createRouter, describeErrors, describeJsonResponse } from "../../http/router";
 import { storedMediaSchema } from "../../schemas/media";
-import { idSchema, sha256Schema } from "../../schemas/primitives";
+import { idSchema, SHA256_PATTERN } from "../../schemas/primitives";
 import { authorizeMediaRead } from "./mediaAccess";
 import { getStoredObject, sendStoredObject, STORED_OBJECT_RESPONSES } from "./mediaResponse";
 import { MULTIPART_FILE_BODY, receiveMultipartFile } from "./multipartFile";
 import { ensureThumbnail } from "./thumbnails";
 import { MAX_UPLOAD_BYTES, uploadMedia } from "./uploadMedia";
+
+const uploadQuerySchema = z.object({
+  orgId: z.uuid("must be the organization's ID").pipe(idSchema),
+  sha256: z
+    .string("must be the file's SHA-256, as 64 lowercase hexadecimal digits")
+    .regex(SHA256_PATTERN),
+});
 
 export const mediaRoutes = createRouter();
 
@@ -20,8 +29,13 @@ mediaRoutes.openapi(
     method: "post",
     path: "/media",
     summary: "Upload a photo, video or report",
+    description:
+      "The form has one field, `file`, whose own content type is one of " +
+      `${MEDIA_CONTENT_TYPES.join(", ")}. ` +
+      "`orgId` and `sha256` go in the query, so that access is checked before the body is read. " +
+      "Repeating an upload changes nothing. `GET /media/` followed by `remotePath` downloads it.",
     request: {
-      query: z.object({ orgId: idSchema, sha256: sha256Schema }),
+      query: uploadQuerySchema,
       body: MULTIPART_FILE_BODY,
     },
     responses: {

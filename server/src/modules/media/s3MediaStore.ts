@@ -14,7 +14,7 @@ import {
 
 import type { MediaStore } from "./mediaStore";
 
-export interface S3Settings {
+interface S3Settings {
   bucket: string;
   region: string;
   /** The address of an S3-compatible store. Absent for Amazon S3. */

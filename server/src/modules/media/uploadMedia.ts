@@ -28,7 +28,7 @@ export type StoredFile = StoredMedia & { contentType: MediaContentType };
 function parseContentType(declaredType: string): MediaContentType {
   const contentType = MEDIA_CONTENT_TYPES.find((candidate) => candidate === declaredType);
   if (contentType) return contentType;
-  const message = "Only JPEG, PNG, MP4, QuickTime and PDF files are accepted.";
+  const message = `The file's content type must be one of ${MEDIA_CONTENT_TYPES.join(", ")}.`;
   throw new ApiError(415, "unsupported_media_type", message);
 }
 

@@ -1,8 +1,6 @@
-import { LIMITS } from "@domain/limits";
+import { LIMITS, MEBIBYTE } from "@domain/limits";
 
 import { ApiError } from "../../errors";
-
-const MEBIBYTE = 1024 * 1024;
 
 /** A workbook of `LIMITS.importRowCount` assets decompresses to about half of this. */
 export const MAX_DECOMPRESSED_BYTES = 128 * MEBIBYTE;

@@ -1,6 +1,6 @@
 import { parseDecimal } from "@domain/numberParsing";
 
-export type ParsedNumber = { value: number } | { message: string };
+type ParsedNumber = { value: number } | { message: string };
 
 const EXPONENT_PATTERN = /^(.+)e([+-]?\d{1,3})$/i;
 /** `1,234` is 1234 in some regions and 1.234 in others. */

@@ -7,7 +7,7 @@ import { findIdempotencyRecords } from "./lookups";
 
 export type IdempotencyRecord = typeof idempotencyRecords.$inferSelect;
 
-export interface IdempotencyLog {
+interface IdempotencyLog {
   /** Returns the first result under the write's key, or calls `apply` and remembers its result. */
   applyOnce(write: BatchWrite, apply: () => BatchResult): BatchResult;
   newRecords: readonly IdempotencyRecord[];

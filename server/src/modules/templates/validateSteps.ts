@@ -8,7 +8,7 @@ import { getNameKey, normalizeCellText } from "../spreadsheets/sheet";
 /** Separates a choice's options in a spreadsheet cell, so no option may contain it. */
 export const OPTION_SEPARATOR = "|";
 
-export interface ChecklistProblem {
+interface ChecklistProblem {
   /** Absent for a problem of the whole checklist. */
   step?: TemplateStep;
   /** Absent for a problem of the whole step. */
