@@ -3,7 +3,7 @@ import { parseMediaPath } from "@/domain/media";
 import { getNextUpdatedAt } from "@/domain/timestamps";
 import { enqueueAsset } from "@/services/assets/assetCommands";
 import { deleteCloseAttempt } from "@/services/database/closeAttempts";
-import { ASSETS, findRecord } from "@/services/database/editableRecords";
+import { ASSETS, EVIDENCE, findRecord } from "@/services/database/editableRecords";
 import { clearRefusals, clearRetryDelays } from "@/services/database/queueDelivery";
 import {
   deleteQueueItems,
@@ -15,6 +15,8 @@ import {
 import { enqueueUpload } from "@/services/media/mediaFiles";
 import { UserError } from "@/services/userError";
 import { withdrawClose } from "@/services/workOrders/closeCommands";
+import { saveEvidence } from "@/services/workOrders/evidenceCommands";
+import { getInspection } from "@/services/workOrders/inspection";
 import type { WorkOrderCreation } from "@/services/workOrders/localWorkOrder";
 import { rebuildWorkOrders } from "@/services/workOrders/rebuildWorkOrders";
 import { deleteWorkOrders } from "@/services/workOrders/revokedWorkOrders";
@@ -68,10 +70,22 @@ export function releaseQueue(context: UserContext): Promise<void> {
   });
 }
 
+/** A video is still evidence without its still. */
+async function removePoster(edit: LocalEdit, item: QueueItem): Promise<void> {
+  const evidence = await findRecord(edit.transaction, EVIDENCE, item.entityId);
+  if (evidence === null) return;
+  const inspection = await getInspection(edit.transaction, item.orgId, evidence.woId);
+  await saveEvidence({ ...edit, inspection }, { ...evidence, posterPath: null });
+}
+
 /** Drops a file that cannot be uploaded from whatever refers to it, so that it can be redone. */
 async function discardUpload(edit: LocalEdit, upload: QueueItem): Promise<void> {
   const { transaction, uid } = edit;
   for (const item of await listDependentItems(transaction, upload.entityId)) {
+    if (item.entity === "evidence" && item.payload.posterPath === upload.entityId) {
+      await removePoster(edit, item);
+      continue;
+    }
     if (item.woId !== null) {
       const reason = "A file of this order could not be sent.";
       await withdrawClose(transaction, { uid, woId: item.woId, reason });

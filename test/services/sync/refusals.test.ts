@@ -1,5 +1,6 @@
 import { saveAsset } from "@/services/assets/assetCommands";
 import { markPdfShared } from "@/services/database/closeAttempts";
+import { getMediaFilePath } from "@/services/media/mediaFiles";
 import { discardQueueItem, switchToExistingAsset } from "@/services/sync/queueCommands";
 import { captureEvidence } from "@/services/workOrders/captureEvidence";
 import { saveStepInputs } from "@/services/workOrders/stepInputs";
@@ -202,6 +203,24 @@ describe("a serial that two offline phones registered", () => {
 });
 
 describe("a file that is no longer on the phone", () => {
+  it("does not cost the video when the file is only its still", async () => {
+    const { scenario, phone, woId, lockSlot } = await createAssignedOrder();
+    await captureEvidence(phone.workspace, { ...lockSlot, mediaType: "video" });
+    const [video] = (await phone.getInspection(woId)).evidence;
+    await phone.device.services.files.deleteFile(
+      getMediaFilePath(phone.workspace.uid, video!.posterPath!),
+    );
+    await phone.sync();
+    const [upload] = await listRefusedItems(phone);
+
+    await discardQueueItem(phone.workspace, upload!.id);
+    await phone.sync();
+
+    expect((await scenario.fetchWorkOrder(woId)).evidence).toMatchObject([
+      { id: video!.id, posterPath: null },
+    ]);
+  });
+
   it("reopens the closed order and empties the slot when the user removes it", async () => {
     const { phone, woId } = await createAssignedOrder();
     await completeInspection(phone, woId);
