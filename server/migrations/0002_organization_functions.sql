@@ -4,6 +4,7 @@ REVOKE DELETE ON organizations, change_counters, members, groups, root_causes, a
 --> statement-breakpoint
 REVOKE UPDATE, DELETE ON audit_events, template_versions FROM torquemark_app;
 --> statement-breakpoint
+-- Drizzle cannot declare these, which let one statement exchange two values.
 ALTER TABLE assets
   DROP CONSTRAINT assets_serial_unique,
   DROP CONSTRAINT assets_qr_value_unique,
@@ -44,12 +45,19 @@ BEGIN
 
   IF revision IS NULL OR authorized_org_id() IS NULL THEN
     denial := CASE
-      WHEN NOT EXISTS (SELECT FROM users WHERE id = context_uid()) THEN 'unknown_user'
       WHEN is_active IS NULL THEN 'not_member'
       WHEN NOT is_active THEN 'removed'
       ELSE 'totp_required'
     END;
   END IF;
+END
+$$;
+--> statement-breakpoint
+-- An organization's transaction cannot read `sessions`.
+CREATE FUNCTION is_session_live(session_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN EXISTS (SELECT FROM sessions WHERE id = session_id AND uid = context_uid());
 END
 $$;
 --> statement-breakpoint
@@ -109,6 +117,23 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER record_member_history BEFORE INSERT OR UPDATE ON members
 FOR EACH ROW EXECUTE FUNCTION record_member_history();
+--> statement-breakpoint
+-- A member who leaves a group may still send the work done offline on its active orders. Recording
+-- that on each order gives them no access to the orders that the group gets later. It runs as the
+-- owner, because the change may have ended the caller's own access.
+CREATE FUNCTION keep_group_orders_writable() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE work_orders SET past_assignee_uids = past_assignee_uids || NEW.uid
+  WHERE org_id = NEW.org_id AND status <> 'completed' AND past_group_ids && OLD.group_ids
+    AND NEW.uid <> ALL (past_assignee_uids);
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER keep_group_orders_writable AFTER UPDATE ON members FOR EACH ROW
+WHEN (NOT NEW.group_ids @> OLD.group_ids)
+EXECUTE FUNCTION keep_group_orders_writable();
 --> statement-breakpoint
 CREATE FUNCTION publish_user_change() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
