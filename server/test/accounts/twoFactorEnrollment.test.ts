@@ -10,20 +10,15 @@ import {
   enrollTotp,
   generateCode,
   logIn,
+  logInWithCode,
   refreshTokens,
+  WRONG_CODE,
 } from "./support/accounts";
 
 const server = await createTestServer();
 
-const WRONG_CODE = "AAAA-AAAA-AAAA-AAAA";
-
 function postTotp(action: "enroll" | "confirm" | "remove", user: { uid: string }, code?: string) {
   return server.request("POST", `/auth/totp/${action}`, { as: user, body: { code } });
-}
-
-async function logInWithCode(user: { email: string; password: string }, code: string) {
-  const { totpChallenge } = (await logIn(server, user)).body;
-  return server.request("POST", "/auth/totp/verify", { body: { totpChallenge, code } });
 }
 
 async function joinRequiringOrganization(uid: string) {
@@ -71,7 +66,7 @@ describe("POST /auth/totp/enroll", () => {
 
     await postTotp("enroll", user, user.recoveryCodes[0]);
 
-    expect((await logInWithCode(user, generateCode(server, user.secret))).status).toBe(200);
+    expect((await logInWithCode(server, user, generateCode(server, user.secret))).status).toBe(200);
   });
 
   it("refuses the access token of a sign-in that has ended", async () => {
@@ -107,7 +102,7 @@ describe("POST /auth/totp/confirm", () => {
     const code = generateCode(server, (await postTotp("enroll", user)).body.secret);
     await postTotp("confirm", user, code);
 
-    expect((await logInWithCode(user, code)).body.code).toBe("invalid_code");
+    expect((await logInWithCode(server, user, code)).body.code).toBe("invalid_code");
   });
 
   it("ends the sign-ins that never passed the second factor", async () => {
@@ -125,7 +120,9 @@ describe("POST /auth/totp/confirm", () => {
 
     await postTotp("confirm", user, generateCode(server, secret));
 
-    expect((await logInWithCode(user, user.recoveryCodes[0])).body.code).toBe("invalid_code");
+    expect((await logInWithCode(server, user, user.recoveryCodes[0])).body.code).toBe(
+      "invalid_code",
+    );
   });
 
   it("refuses a wrong code", async () => {

@@ -8,20 +8,17 @@ import {
   generateCode,
   getCaller,
   logIn,
+  logInWithCode,
   MINUTE_MS,
+  WRONG_CODE,
 } from "./support/accounts";
 
 const server = await createTestServer();
 
-const WRONG_CODE = "AAAA-AAAA-AAAA-AAAA";
 const ATTEMPT_LIMIT = RATE_LIMIT_RULES.codeAttemptsByUser.points;
 
 function verifyCode(totpChallenge: string, code: string) {
   return server.request("POST", "/auth/totp/verify", { body: { totpChallenge, code } });
-}
-
-async function logInWithCode(user: { email: string; password: string }, code: string) {
-  return verifyCode((await logIn(server, user)).body.totpChallenge, code);
 }
 
 describe("signing in with two-factor", () => {
@@ -34,7 +31,8 @@ describe("signing in with two-factor", () => {
   it("returns tokens for a current code", async () => {
     const user = await createEnrolledUser(server);
 
-    const { accessToken } = (await logInWithCode(user, generateCode(server, user.secret))).body;
+    const { accessToken } = (await logInWithCode(server, user, generateCode(server, user.secret)))
+      .body;
 
     expect((await getCaller(server, accessToken)).uid).toBe(user.uid);
   });
@@ -43,7 +41,9 @@ describe("signing in with two-factor", () => {
     const user = await createEnrolledUser(server);
     const code = generateCode(server, user.secret);
 
-    expect((await logInWithCode(user, `${code.slice(0, 3)} ${code.slice(3)}`)).status).toBe(200);
+    expect((await logInWithCode(server, user, `${code.slice(0, 3)} ${code.slice(3)}`)).status).toBe(
+      200,
+    );
   });
 
   it("refuses a stale code", async () => {
@@ -51,14 +51,19 @@ describe("signing in with two-factor", () => {
     const code = generateCode(server, user.secret);
     server.advanceClock(2 * MINUTE_MS);
 
-    expect(await logInWithCode(user, code)).toMatchObject(buildRefusal(401, "invalid_code"));
+    expect(await logInWithCode(server, user, code)).toMatchObject(
+      buildRefusal(401, "invalid_code"),
+    );
   });
 
   it("accepts a code once, also in parallel", async () => {
     const user = await createEnrolledUser(server);
     const code = generateCode(server, user.secret);
 
-    const responses = await Promise.all([logInWithCode(user, code), logInWithCode(user, code)]);
+    const responses = await Promise.all([
+      logInWithCode(server, user, code),
+      logInWithCode(server, user, code),
+    ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
   });
@@ -68,14 +73,16 @@ describe("signing in with two-factor", () => {
 
     const code = user.recoveryCodes[0].toLowerCase().replaceAll("-", "");
 
-    expect((await logInWithCode(user, code)).status).toBe(200);
+    expect((await logInWithCode(server, user, code)).status).toBe(200);
   });
 
   it("accepts a recovery code once", async () => {
     const user = await createEnrolledUser(server);
-    await logInWithCode(user, user.recoveryCodes[0]);
+    await logInWithCode(server, user, user.recoveryCodes[0]);
 
-    expect((await logInWithCode(user, user.recoveryCodes[0])).body.code).toBe("invalid_code");
+    expect((await logInWithCode(server, user, user.recoveryCodes[0])).body.code).toBe(
+      "invalid_code",
+    );
   });
 
   it("keeps the challenge after a wrong code", async () => {
@@ -108,9 +115,10 @@ describe("signing in with two-factor", () => {
 
   it("limits wrong codes across challenges", async () => {
     const user = await createEnrolledUser(server);
-    for (let attempt = 0; attempt < ATTEMPT_LIMIT; attempt++) await logInWithCode(user, WRONG_CODE);
+    for (let attempt = 0; attempt < ATTEMPT_LIMIT; attempt++)
+      await logInWithCode(server, user, WRONG_CODE);
 
-    expect((await logInWithCode(user, generateCode(server, user.secret))).status).toBe(429);
+    expect((await logInWithCode(server, user, generateCode(server, user.secret))).status).toBe(429);
   });
 
   it("does not take a challenge as an access token", async () => {

@@ -16,11 +16,7 @@ import { createTestServer } from "../support/testServer";
 
 const server = await createTestServer();
 const inbox = await startSmtpInbox();
-const { runCommand } = createTestCli(server.dependencies.config.DATABASE_URL);
-
-function runFor(team: Team, ...commandArguments: string[]) {
-  return runCommand([...commandArguments, "--org", team.orgId]);
-}
+const { runCommand, runForTeam } = createTestCli(server.dependencies.config.DATABASE_URL);
 
 async function getResource(team: Team, name: "members" | "groups" | "invitations") {
   return (await server.request("GET", `/orgs/${team.orgId}/${name}`, { as: team.admin })).body[
@@ -33,7 +29,7 @@ describe("member", () => {
     const team = await insertTeam(server);
     const group = await insertGroup(server, team.orgId, { name: "North" });
 
-    await runFor(
+    await runForTeam(
       team,
       "member",
       "invite",
@@ -52,7 +48,14 @@ describe("member", () => {
   it("invites nobody when a group is unknown", async () => {
     const team = await insertTeam(server);
 
-    const result = await runFor(team, "member", "invite", "new@example.com", "--group", "North");
+    const result = await runForTeam(
+      team,
+      "member",
+      "invite",
+      "new@example.com",
+      "--group",
+      "North",
+    );
 
     expect(result.exitCode).toBe(1);
     expect(await getResource(team, "invitations")).toEqual([]);
@@ -63,7 +66,7 @@ describe("member", () => {
     const group = await insertGroup(server, team.orgId, { name: "North" });
     await insertMember(server, team.orgId, { displayName: "Night Shift", groupIds: [group.id] });
 
-    expect((await runFor(team, "member", "list")).output).toMatch(
+    expect((await runForTeam(team, "member", "list")).output).toMatch(
       /Night Shift +\S+@example.com +technician +North +off/,
     );
   });
@@ -73,7 +76,7 @@ describe("member", () => {
     const { uid, email } = await insertUser(server);
     await insertMember(server, team.orgId, { uid });
 
-    await runFor(team, "member", "update", email, "--role", "manager");
+    await runForTeam(team, "member", "update", email, "--role", "manager");
 
     expect(await getResource(team, "members")).toContainEqual(
       expect.objectContaining({ uid, role: "manager" }),
@@ -87,7 +90,7 @@ describe("member", () => {
     const added = await insertGroup(server, team.orgId);
     const { uid } = await insertMember(server, team.orgId, { groupIds: [kept.id, removed.id] });
 
-    await runFor(
+    await runForTeam(
       team,
       "member",
       "update",
@@ -106,7 +109,7 @@ describe("member", () => {
   it("ends a removed member's access", async () => {
     const team = await insertTeam(server);
 
-    await runFor(team, "member", "remove", team.manager.uid);
+    await runForTeam(team, "member", "remove", team.manager.uid);
 
     const response = await server.request("GET", `/orgs/${team.orgId}/templates`, {
       as: team.manager,
@@ -117,7 +120,7 @@ describe("member", () => {
   it("refuses to remove the last admin", async () => {
     const team = await insertTeam(server);
 
-    expect(await runFor(team, "member", "remove", team.admin.uid)).toMatchObject({
+    expect(await runForTeam(team, "member", "remove", team.admin.uid)).toMatchObject({
       exitCode: 1,
       messages: expect.stringContaining("only admin"),
     });
@@ -129,7 +132,7 @@ describe("member", () => {
     await insertMember(server, team.orgId, { uid });
     await insertMember(server, (await insertOrganization(server)).id, { uid });
 
-    await runFor(team, "member", "reset-totp", uid);
+    await runForTeam(team, "member", "reset-totp", uid);
 
     expect(await getResource(team, "members")).toContainEqual(
       expect.objectContaining({ uid, totpEnrolled: false }),
@@ -170,10 +173,10 @@ describe("invitation", () => {
   it("lists a pending invitation without its secret", async () => {
     const team = await insertTeam(server);
     const { secret } = parseInvitationCode(
-      (await runFor(team, "member", "invite", "new@example.com")).output,
+      (await runForTeam(team, "member", "invite", "new@example.com")).output,
     )!;
 
-    const { output } = await runFor(team, "invitation", "list");
+    const { output } = await runForTeam(team, "invitation", "list");
 
     expect(output).toMatch(/new@example.com +technician/);
     expect(output).not.toContain(secret);
@@ -181,9 +184,9 @@ describe("invitation", () => {
 
   it("revokes the invitation of an email", async () => {
     const team = await insertTeam(server);
-    await runFor(team, "member", "invite", "new@example.com");
+    await runForTeam(team, "member", "invite", "new@example.com");
 
-    await runFor(team, "invitation", "revoke", "new@example.com");
+    await runForTeam(team, "invitation", "revoke", "new@example.com");
 
     expect(await getResource(team, "invitations")).toMatchObject([{ status: "revoked" }]);
   });
@@ -193,7 +196,7 @@ describe("group", () => {
   it("creates a group", async () => {
     const team = await insertTeam(server);
 
-    await runFor(team, "group", "create", "North");
+    await runForTeam(team, "group", "create", "North");
 
     expect(await getResource(team, "groups")).toMatchObject([{ name: "North" }]);
   });
@@ -203,14 +206,14 @@ describe("group", () => {
     const group = await insertGroup(server, team.orgId, { name: "North" });
     await insertMember(server, team.orgId, { groupIds: [group.id] });
 
-    expect((await runFor(team, "group", "list")).output).toMatch(/North +1 /);
+    expect((await runForTeam(team, "group", "list")).output).toMatch(/North +1 /);
   });
 
   it("renames a group", async () => {
     const team = await insertTeam(server);
     const { id } = await insertGroup(server, team.orgId, { name: "North" });
 
-    await runFor(team, "group", "rename", "North", "South");
+    await runForTeam(team, "group", "rename", "North", "South");
 
     expect(await getResource(team, "groups")).toMatchObject([{ id, name: "South" }]);
   });
@@ -219,7 +222,7 @@ describe("group", () => {
     const team = await insertTeam(server);
     await insertGroup(server, team.orgId, { name: "North" });
 
-    await runFor(team, "group", "delete", "North");
+    await runForTeam(team, "group", "delete", "North");
 
     expect(await getResource(team, "groups")).toEqual([]);
   });

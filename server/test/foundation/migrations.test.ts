@@ -27,6 +27,8 @@ async function createOwnedDatabases(databaseCount: number) {
   const password = randomBytes(16).toString("hex");
   await runMaintenanceQuery(`create role ${username} login createrole password '${password}'`);
   onTestFinished(async () => void (await runMaintenanceQuery(`drop role ${username}`)));
+  // Only a superuser can give a database to a role that it is not a member of.
+  await runMaintenanceQuery(`grant ${username} to current_user`);
   // From PostgreSQL 16, CREATEROLE covers only roles that the owner created itself.
   const { rows } = await runMaintenanceQuery("show server_version_num");
   if (Number(rows[0].server_version_num) >= 160_000) {

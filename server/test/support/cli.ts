@@ -28,5 +28,9 @@ export function createTestCli(databaseUrl: string) {
     return { exitCode, output: outputLines.join("\n"), messages: messageLines.join("\n") };
   }
 
-  return { directory, runCommand };
+  function runForTeam({ orgId }: { orgId: string }, ...commandArguments: string[]) {
+    return runCommand([...commandArguments, "--org", orgId]);
+  }
+
+  return { directory, runCommand, runForTeam };
 }

@@ -9,6 +9,8 @@ import type { TestServer } from "../../support/testServer";
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+export const WRONG_CODE = "AAAA-AAAA-AAAA-AAAA";
+
 const TOTP_STEP_MS = 30_000;
 
 export function generateEmail() {
@@ -32,6 +34,15 @@ export function logIn(
   { email, password }: { email: string; password: string },
 ) {
   return server.request("POST", "/auth/login", { body: { email, password } });
+}
+
+export async function logInWithCode(
+  server: TestServer,
+  user: { email: string; password: string },
+  code: string,
+) {
+  const { totpChallenge } = (await logIn(server, user)).body;
+  return server.request("POST", "/auth/totp/verify", { body: { totpChallenge, code } });
 }
 
 export function refreshTokens(server: TestServer, refreshToken: string) {
