@@ -23,7 +23,7 @@ const FAULT_MARKS: Mark[] = [
   { tool: "arrow", points: [[0.1, 0.1], [0.34, 0.32]] },
 ];
 
-export interface SeedEvidence {
+interface SeedEvidence {
   id: string;
   sha256: string;
   /** The photo, or the still of a video. */

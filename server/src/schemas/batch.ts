@@ -54,7 +54,7 @@ const stepResultReceiptSchema = z
     description: "In place of `stepResult`: the stored record, less what the write itself holds.",
   });
 
-export const batchResultSchema = z
+const batchResultSchema = z
   .object({
     status: z.int().openapi({ description: "The status of the equivalent single request." }),
     asset: assetSchema.optional(),

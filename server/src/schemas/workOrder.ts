@@ -114,7 +114,8 @@ export const workOrderWriteSchema = z
     description:
       "Only the changed fields; the last write wins for each field. Creating needs `assetId`, " +
       "`templateId`, `templateVersion`, `priority` and `deadline`. Closing needs `status`, " +
-      "`reportPath` and `reportDigest`.",
+      "`reportPath` and `reportDigest`. A technician sends only `updatedAt`, `status`, " +
+      "`startedAt`, `rootCauseId`, `diagnosisNotes` and the fields of a close.",
   });
 
 export const workOrderDetailSchema = workOrderSchema

@@ -48,7 +48,9 @@ function parseJson(text: string): unknown {
 export function decodeCursor(since: string, orgId: string): Cursor {
   const cursor = cursorSchema.safeParse(parseJson(Buffer.from(since, "base64url").toString())).data;
   if (cursor?.orgId !== orgId) {
-    throw createInvalidRequestError("since must be a cursor from this organization's changes.");
+    throw createInvalidRequestError(
+      "since must be absent, or the cursor of an earlier page of this organization's changes.",
+    );
   }
   return cursor;
 }

@@ -9,6 +9,7 @@ import { workOrders } from "../../database/schema/workOrders";
 import type { Database } from "../../database/transaction";
 import type { ChecklistTemplate } from "../../schemas/template";
 import { ORGANIZATION_COLUMNS } from "../organizationSettings/settings";
+import { TEMPLATE_COLUMNS } from "../templates/service";
 import { isInRange, type RevisionRange } from "./conditions";
 import type { PageRecords } from "./records";
 
@@ -57,8 +58,7 @@ function hasLaterVersion(db: Database): SQL {
 }
 
 function selectTemplates(db: Database, condition: SQL | undefined): Promise<ChecklistTemplate[]> {
-  const { id, orgId, name, version, steps } = templateVersions;
-  return db.select({ id, orgId, name, version, steps }).from(templateVersions).where(condition);
+  return db.select(TEMPLATE_COLUMNS).from(templateVersions).where(condition);
 }
 
 /** Selects the latest version of each template, and every version that an order uses. */

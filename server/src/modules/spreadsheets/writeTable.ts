@@ -4,7 +4,7 @@ import { stringify } from "csv-stringify/sync";
 import { escapeFormula } from "./formulaEscaping";
 import type { SpreadsheetFormat } from "./sheet";
 
-export type ExportValue = string | number | null | undefined;
+type ExportValue = string | number | null | undefined;
 export type ExportRow<Column extends string> = Partial<Record<Column, ExportValue>>;
 
 export interface ExportTable<Column extends string = string> {

@@ -15,7 +15,7 @@ import { describeProblem, validateSteps } from "./validateSteps";
 
 const MAX_REPORTED_PROBLEM_COUNT = 5;
 
-const TEMPLATE_COLUMNS = {
+export const TEMPLATE_COLUMNS = {
   id: templateVersions.id,
   orgId: templateVersions.orgId,
   name: templateVersions.name,
