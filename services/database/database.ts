@@ -28,11 +28,13 @@ export interface Database {
 }
 
 // With `synchronous = FULL`, a commit survives a power loss and not only a crash of the app.
+// The cache, in KiB, holds the indexes that a large organization's searches scan.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA busy_timeout = 5000;
+  PRAGMA cache_size = -16000;
 `;
 
 async function runInTransaction<Result>(

@@ -10,11 +10,11 @@ import { applyBatchResults } from "./applyBatchResults";
 import { saveServerTime } from "./serverClock";
 import { isItemError, SYNC_REQUEST_TIMEOUT_MS } from "./syncErrors";
 
-/** A character takes at most 3 bytes, which keeps a batch under `LIMITS.jsonBodyBytes`. */
-const MAX_BATCH_CHARACTER_COUNT = 1_000_000;
+/** Far below `LIMITS.jsonBodyBytes`, so that concurrent batches meet the timeout on a weak signal. */
+const MAX_BATCH_CHARACTER_COUNT = 500_000;
 
-/** While the server applies one batch, the phone stores the results of another and sends the next. */
-const CONCURRENT_BATCH_COUNT = 2;
+/** While the database stores one batch, the server parses a second and the phone handles a third. */
+const CONCURRENT_BATCH_COUNT = 3;
 
 /** Failures of a whole request that one of its items, or its size, may have caused. */
 const ISOLATING_ERROR_CODES = ["server_error", "timeout", "too_large"];

@@ -9,6 +9,13 @@ const buildStepWrite = (values: object, offsetMs = 0) => ({
   updatedAt: getTimestamp(offsetMs),
 });
 
+const buildBatchWrite = (woId: string, body: ReturnType<typeof buildStepWrite>) => ({
+  entity: "stepResult",
+  woId,
+  stepId: "measure",
+  body,
+});
+
 describeContract("writes", (createFixture) => {
   it("numbers orders from 1001", async () => {
     const { workOrder, createWorkOrder } = await createFixture();
@@ -79,12 +86,9 @@ describeContract("writes", (createFixture) => {
 
   it("gives each write of a batch its own result", async () => {
     const { workOrder, orgPath, callAsTechnician } = await createFixture();
-    const writes = [80, 24].map((voltage) => ({
-      entity: "stepResult",
-      woId: workOrder.id,
-      stepId: "measure",
-      body: buildStepWrite({ voltage }),
-    }));
+    const writes = [80, 24].map((voltage) =>
+      buildBatchWrite(workOrder.id, buildStepWrite({ voltage })),
+    );
 
     const { body } = await callAsTechnician(`POST ${orgPath}/batch`, { writes });
 
@@ -92,6 +96,36 @@ describeContract("writes", (createFixture) => {
       { status: 422 },
       { status: 200, stepResult: { values: { voltage: 24 } } },
     ]);
+  });
+
+  it("answers a step result that it stored as sent with a receipt, when asked to", async () => {
+    const { team, workOrder, orgPath, callAsTechnician } = await createFixture();
+    const write = buildBatchWrite(workOrder.id, buildStepWrite({ voltage: 24 }, -1_000));
+
+    const { body } = await callAsTechnician(`POST ${orgPath}/batch`, {
+      writes: [write],
+      preferReceipts: true,
+    });
+
+    const stepResultReceipt = {
+      complete: false,
+      updatedAt: write.body.updatedAt,
+      updatedBy: team.technician.uid,
+      revision: expect.any(Number),
+    };
+    expect(body.results).toEqual([{ status: 200, stepResultReceipt }]);
+  });
+
+  it("answers a superseded write with the whole record instead of a receipt", async () => {
+    const { workOrder, orgPath, stepPath, callAsTechnician } = await createFixture();
+    await callAsTechnician(`PUT ${stepPath}`, buildStepWrite({ voltage: 20 }));
+
+    const { body } = await callAsTechnician(`POST ${orgPath}/batch`, {
+      writes: [buildBatchWrite(workOrder.id, buildStepWrite({ voltage: 10 }, -60_000))],
+      preferReceipts: true,
+    });
+
+    expect(body.results).toMatchObject([{ stepResult: { values: { voltage: 20 } } }]);
   });
 
   it("resolves the manager's and the technician's fields separately", async () => {

@@ -4,13 +4,16 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { escapeIdentifier, type PoolClient } from "pg";
 
 /** Rows for one table, to pass to `executeBulkWrites`. */
-interface BulkWrite {
+export interface BulkWrite {
+  /** Equal for the writes that have the same SQL. */
+  definitionId: number;
   rowCount: number;
-  /** Returns the statement. It passes each value to `addParameter`, which returns its placeholder. */
-  buildSql(addParameter: (value: string) => string, serialize: (value: unknown) => string): string;
+  buildSql(takePlaceholder: () => string): string;
+  getParameters(serializeJson: (value: unknown) => string): string[];
 }
 
-const statementNamesByText = new Map<string, string>();
+let definitionCount = 0;
+const statementsByKey = new Map<string, { name: string; text: string }>();
 
 function getSqlName(column: PgColumn): string {
   return escapeIdentifier(toSnakeCase(column.name));
@@ -49,23 +52,35 @@ export function defineBulkWrite<Table extends PgTable>(
     ...jsonColumns.map((column) => `nullif(${getSqlName(column)}, 'null')::json`),
   ].join();
   const conflictClause = upsertKey ? buildConflictClause(columns, upsertKey) : "";
+  const definitionId = definitionCount++;
+
+  function buildSql(takePlaceholder: () => string): string {
+    const sources = [
+      `json_to_recordset(${takePlaceholder()}) as (${plainFieldList})`,
+      ...jsonColumns.map(() => `string_to_table(${takePlaceholder()}, chr(10))`),
+    ];
+    return `insert into ${getTableName(table)} (${columnList})
+      select ${selectList} from rows from (${sources.join()}) as input(${columnList})
+      ${conflictClause}`;
+  }
 
   return (rows: readonly Record<string, unknown>[]) => ({
+    definitionId,
     rowCount: rows.length,
-    buildSql(addParameter, serialize) {
-      const plainRows = addParameter(JSON.stringify(rows, plainFields));
-      const sources = [
-        `json_to_recordset(${plainRows}) as (${plainFieldList})`,
-        ...jsonColumns.map(({ name }) => {
-          const lines = rows.map((row) => serialize(row[name])).join("\n");
-          return `string_to_table(${addParameter(lines)}, chr(10))`;
-        }),
-      ];
-      return `insert into ${getTableName(table)} (${columnList})
-        select ${selectList} from rows from (${sources.join()}) as input(${columnList})
-        ${conflictClause}`;
-    },
+    buildSql,
+    getParameters: (serializeJson) => [
+      JSON.stringify(rows, plainFields),
+      ...jsonColumns.map(({ name }) => rows.map((row) => serializeJson(row[name])).join("\n")),
+    ],
   });
+}
+
+function buildStatement(writes: readonly BulkWrite[]): { name: string; text: string } {
+  let parameterCount = 0;
+  const clauses = writes.map(
+    (write, index) => `write_${index} as (${write.buildSql(() => `$${++parameterCount}`)})`,
+  );
+  return { name: `bulk_write_${statementsByKey.size}`, text: `with ${clauses.join()} select` };
 }
 
 /**
@@ -79,8 +94,10 @@ export async function executeBulkWrites(
   const writes = allWrites.filter(({ rowCount }) => rowCount > 0);
   if (writes.length === 0) return;
 
-  const values: string[] = [];
-  const addParameter = (value: string): string => `$${values.push(value)}`;
+  const key = writes.map(({ definitionId }) => definitionId).join();
+  const statement = statementsByKey.get(key) ?? buildStatement(writes);
+  statementsByKey.set(key, statement);
+
   // The values of a step are in its result, its audit event and its idempotency record.
   const jsonByValue = new Map<unknown, string>();
   function serializeOnce(value: unknown): string {
@@ -89,11 +106,6 @@ export async function executeBulkWrites(
     return json;
   }
 
-  const clauses = writes.map(
-    (write, index) => `write_${index} as (${write.buildSql(addParameter, serializeOnce)})`,
-  );
-  const text = `with ${clauses.join()} select`;
-  const name = statementNamesByText.get(text) ?? `bulk_write_${statementNamesByText.size}`;
-  statementNamesByText.set(text, name);
-  await client.query({ name, text, values });
+  const values = writes.flatMap((write) => write.getParameters(serializeOnce));
+  await client.query({ ...statement, values });
 }

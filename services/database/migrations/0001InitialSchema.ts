@@ -104,9 +104,9 @@ export const INITIAL_SCHEMA = `
   CREATE INDEX work_orders_by_asset ON work_orders (asset_id, closed_at);
   -- The trailing columns let the Panel filter, and Insights aggregate, without reading the rows.
   CREATE INDEX work_orders_by_status ON work_orders (org_id, is_listed, status, closed_at,
-    assignee_uid, closed_by, number, asset_id, root_cause_id, deadline, created_at);
-  CREATE INDEX work_orders_by_rank
-    ON work_orders (org_id, is_listed, status, panel_rank, deadline, number IS NULL, number, asset_id);
+    assignee_uid, closed_by, group_id, priority, number, asset_id, root_cause_id, deadline, created_at);
+  CREATE INDEX work_orders_by_rank ON work_orders (org_id, is_listed, status, panel_rank, deadline,
+    number IS NULL, number, asset_id, assignee_uid, closed_by, group_id, priority);
   CREATE INDEX active_work_orders_by_rank
     ON work_orders (org_id, is_listed, panel_rank, deadline, number IS NULL, number)
     WHERE status <> 'completed';
