@@ -1,3 +1,4 @@
+import { getInput, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { readPdf } from "./support/pdf";
 import { getRunEnvironment } from "./support/runEnvironment";
@@ -23,6 +24,27 @@ test.describe("the dev menu", () => {
 
     await expect(page.getByRole("alert")).toContainText("No answer from the server");
   });
+});
+
+test("the fake scanner reads a code typed inside a sheet", async ({ app, page }) => {
+  await app.updateSettings({ isMenuHidden: false });
+  await app.signIn("manager");
+  await pressButton(page, "New order");
+  await pressButton(page, "Scan asset");
+
+  await getInput(page, "Code in front of the camera").click();
+  await page.keyboard.type("000123\n");
+
+  await expect(page.getByRole("button", { name: /^Asset, Brisk 12 kW chiller/ })).toBeVisible();
+});
+
+test("a second tab says that the preview is already open", async ({ app, page }) => {
+  await app.signIn("technician");
+
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(page.url());
+
+  await expect(secondTab.getByText("The preview is open in another tab.")).toBeVisible();
 });
 
 test.describe("the print process", () => {

@@ -1,5 +1,4 @@
 import { type CSSProperties, type ReactElement, useEffect, useState } from "react";
-import { createPortal } from "react-dom";
 import { Image, StyleSheet } from "react-native";
 
 import type { CodeScannerProps } from "@/services/device/nativeViews";
@@ -29,7 +28,7 @@ export function FakeCodeScanner({ isTorchOn, onScan }: CodeScannerProps): ReactE
         source={{ uri: SAMPLE_MEDIA_URIS.motor }}
         style={[StyleSheet.absoluteFill, { opacity: isTorchOn ? 1 : 0.7 }]}
       />
-      {!isMenuHidden && createPortal(<CodeInput />, document.body)}
+      {!isMenuHidden && <CodeInput />}
     </>
   );
 }
@@ -39,7 +38,7 @@ function CodeInput(): ReactElement {
   return (
     <input
       aria-label="Code in front of the camera"
-      placeholder="Dev: type a code, then Enter"
+      placeholder="Dev: type 000123, then Enter"
       value={code}
       onChange={(event) => setCode(event.target.value)}
       onKeyDown={(event) => event.key === "Enter" && code && emitScan(code)}
@@ -49,12 +48,12 @@ function CodeInput(): ReactElement {
 }
 
 const inputStyle: CSSProperties = {
-  position: "fixed",
-  top: 112,
-  left: "50%",
+  position: "absolute",
+  zIndex: 1,
+  top: 20,
+  left: 12,
   width: 190,
   padding: "8px 14px",
   border: 0,
   borderRadius: 999,
-  transform: "translateX(-50%)",
 };

@@ -56,7 +56,8 @@ function printSummary(apiPort: number, metroPort: number): void {
     const membership = role ? `${role}, ${organization}` : "no membership";
     console.log(`  ${email.padEnd(36)}${password}  ${membership}`);
   }
-  console.log("\nPress Ctrl+C to stop.\n");
+  console.log("\nThe orange tab on the app's right edge opens the dev menu. Mail is printed here.");
+  console.log("Press Ctrl+C to stop.\n");
 }
 
 async function startDevelopment(): Promise<void> {

@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import type { ApiServer } from "./apiServer";
+import { getInput, pressButton } from "./controls";
 import type { PreviewApp } from "./previewApp";
 
 type Fraction = [x: number, y: number];
@@ -48,11 +49,11 @@ export class InspectionPage {
   }
 
   getInput(label: string) {
-    return this.page.getByRole("textbox", { name: label, exact: true });
+    return getInput(this.page, label);
   }
 
   async pressButton(name: string | RegExp) {
-    await this.getButton(name).click();
+    await pressButton(this.page, name);
   }
 
   async openOrder(orderNumber: number) {
