@@ -140,6 +140,9 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
 
+/** The header never scrolls away, so its text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADII = { small: 8, control: 12, card: 16, sheet: 24, full: 999 } as const;

@@ -13,7 +13,7 @@ export type ParsedFieldInput =
 export type FieldInput = string | boolean;
 
 const VALID: FieldValidation = { isValid: true };
-const NOT_A_NUMBER_MESSAGE = "Enter a number, such as 12.5";
+const NOT_A_NUMBER_MESSAGE = "Enter a valid number";
 
 function reject(message: string): FieldValidation {
   return { isValid: false, message };

@@ -14,9 +14,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Gives each decimal number in `text` the separator of the device's locale. */
+export function localizeDecimals(text: string): string {
+  return text.replace(/(\d)\.(?=\d)/g, `$1${decimalSeparator}`);
+}
+
 /** Keeps every digit and adds no grouping, since `1,200` could be read as 1.2. */
 export function formatMeasurement(value: number, unit?: string): string {
-  const digits = String(value).replace(".", decimalSeparator);
+  const digits = localizeDecimals(String(value));
   return unit ? `${digits} ${unit}` : digits;
 }
 

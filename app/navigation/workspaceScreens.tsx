@@ -34,11 +34,14 @@ export const workspaceScreens = (
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="WorkOrder" component={WorkOrderScreen} />
     <Stack.Screen name="Step" component={StepScreen} />
-    <Stack.Screen name="Evidence" component={EvidenceScreen} />
     <Stack.Screen name="Diagnosis" component={DiagnosisScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="Activity" component={ActivityScreen} />
-    <Stack.Screen name="ActivityEvidence" component={ActivityEvidenceScreen} />
+    {/* From iOS 26 the back swipe starts anywhere, also on a zoomed photo or a video's slider. */}
+    <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+      <Stack.Screen name="Evidence" component={EvidenceScreen} />
+      <Stack.Screen name="ActivityEvidence" component={ActivityEvidenceScreen} />
+    </Stack.Group>
     {/* The back swipe would take over a stroke that is drawn from left to right. */}
     <Stack.Group screenOptions={{ gestureEnabled: false }}>
       <Stack.Screen name="PhotoDrawing" component={PhotoDrawingScreen} />

@@ -50,7 +50,7 @@ function EntryEvidence({ inspection, entryId }: EntryEvidenceProps): ReactElemen
       footer={
         <ActionBar>
           <OutcomeLabel outcome={entry.outcome} />
-          <Text variant="label" weight="semibold">
+          <Text variant="label" weight="semibold" numberOfLines={3}>
             {sentence}
           </Text>
           <Text variant="footnote" color="textMuted">

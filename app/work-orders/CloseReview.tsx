@@ -1,12 +1,12 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
 
 import { RootCauseCard } from "@/components/diagnosis/RootCauseCard";
 import { InspectionOutcome } from "@/components/report/InspectionOutcome";
 import { ResultTiles } from "@/components/report/ResultTiles";
 import { SignatureCard } from "@/components/signatures/SignatureCard";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
-import { ActionBar, Button, Notice, ProgressBar, SectionTitle, useToast } from "@/components/ui";
+import { ActionBar, Button, Notice, ProgressBar, SectionTitle } from "@/components/ui";
 import { WithdrawnCloseNotice } from "@/components/work-orders/WorkOrderNotices";
 import { getAssetTitle } from "@/domain/asset";
 import { SIGNER_ROLES } from "@/domain/drawing";
@@ -16,11 +16,9 @@ import {
   useReportPhotoCheck,
   useWorkOrderRelations,
 } from "@/hooks/inspection/useInspectionQueries";
-import { useLocalCommand } from "@/hooks/useLocalCommand";
+import { useWorkOrderClose } from "@/hooks/inspection/useWorkOrderClose";
+import { useIsRecentlyChanged } from "@/hooks/useIsRecentlyChanged";
 import { useNow } from "@/hooks/useNow";
-import { useWorkspace } from "@/hooks/useSession";
-import { closeWorkOrder } from "@/services/report/closeWorkOrder";
-import { getErrorMessage } from "@/services/userError";
 import type { Inspection } from "@/services/workOrders/inspection";
 import { joinDetails } from "@/utils/formatText";
 
@@ -29,31 +27,16 @@ export function CloseReview({ inspection }: { inspection: Inspection }): ReactEl
   const { workOrder, asset, stepStatuses, signatures } = inspection;
   const workOrderId = workOrder.id;
   const navigation = useNavigation();
-  const workspace = useWorkspace();
-  const showToast = useToast();
   const relations = useWorkOrderRelations(workOrder);
   const photoCheck = useReportPhotoCheck(inspection);
   const nowMs = useNow();
-  const [percent, setPercent] = useState(0);
-
-  const closing = useLocalCommand(async () => {
-    setPercent(0);
-    await closeWorkOrder(workspace, workOrderId, setPercent);
-    workspace.device.haptics.playSuccess();
-  });
-  // Leaving would hide a failure, and the user would take the order for closed.
-  usePreventRemove(closing.isPending, () =>
-    showToast({ tone: "primary", message: "The report is still being built." }),
-  );
+  const closing = useWorkOrderClose(workOrderId);
+  const isFocused = useIsFocused();
+  // The button that leads here is where "Close order" appears, and a close cannot be undone.
+  const isJustOpened = useIsRecentlyChanged(isFocused, false) && isFocused;
 
   const blocker = getCloseBlocker(stepStatuses, workOrder.rootCauseId);
   const openDiagnosis = (): void => navigation.navigate("Diagnosis", { workOrderId });
-
-  async function closeOrder(): Promise<void> {
-    if (blocker === "root_cause_missing") return openDiagnosis();
-    // The footer shows the error.
-    await closing.mutateAsync().catch(() => undefined);
-  }
 
   function getHint(): string | null {
     if (closing.isPending) return "Building the report. Keep the app open.";
@@ -62,7 +45,7 @@ export function CloseReview({ inspection }: { inspection: Inspection }): ReactEl
     }
     if (photoCheck.data) return "Still needed: every photo on this phone";
     if (blocker === "root_cause_missing") return "Still needed: a root cause";
-    return closing.isError ? null : "A closed order can no longer be changed.";
+    return closing.errorMessage ? null : "A closed order can no longer be changed.";
   }
 
   return (
@@ -71,19 +54,18 @@ export function CloseReview({ inspection }: { inspection: Inspection }): ReactEl
       subtitle={joinDetails(formatWorkOrderNumber(workOrder), getAssetTitle(asset))}
       footer={
         <ActionBar hint={getHint()}>
-          {closing.isPending && <ProgressBar percent={percent} label="Building the report" />}
-          {closing.isError && (
-            <Notice
-              tone="danger"
-              title="The order is not closed"
-              message={getErrorMessage(closing.error)}
-            />
+          {closing.isPending && (
+            <ProgressBar percent={closing.percent} label="Building the report" />
+          )}
+          {closing.errorMessage !== null && (
+            <Notice tone="danger" title="The order is not closed" message={closing.errorMessage} />
           )}
           <Button
             label="Close order"
             icon="checkmark-done"
             isDisabled={blocker === "steps_incomplete" || Boolean(photoCheck.data)}
-            onPress={closeOrder}
+            isBusy={isJustOpened && blocker === null}
+            onPress={blocker === "root_cause_missing" ? openDiagnosis : closing.closeOrder}
           />
         </ActionBar>
       }

@@ -8,52 +8,29 @@ import { ResultTiles } from "@/components/report/ResultTiles";
 import { RevokeLinkButton } from "@/components/report/RevokeLinkButton";
 import { SignatureCard } from "@/components/signatures/SignatureCard";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
-import { ActionBar, Button, useToast } from "@/components/ui";
+import { ActionBar, Button } from "@/components/ui";
 import { canCreateShareToken, canManage, canReadShareToken } from "@/domain/permissions";
 import { formatWorkOrderNumber } from "@/domain/workOrder";
-import {
-  useDetailDownload,
-  useReportByteSize,
-  useWorkOrderRelations,
-} from "@/hooks/inspection/useInspectionQueries";
-import { useReportedCommand } from "@/hooks/inspection/useReportedCommand";
+import { useDetailDownload, useWorkOrderRelations } from "@/hooks/inspection/useInspectionQueries";
+import { useReportSharing } from "@/hooks/inspection/useReportSharing";
 import { useNow } from "@/hooks/useNow";
 import { useSignedInState, useWorkspace } from "@/hooks/useSession";
-import {
-  getReportFileName,
-  openReportPdf,
-  revokeReportLink,
-  shareReportLink,
-  shareReportPdf,
-} from "@/services/report/shareReport";
+import { getReportFileName } from "@/services/report/shareReport";
 import type { Inspection } from "@/services/workOrders/inspection";
 import { formatDateTime } from "@/utils/formatDate";
 
 /** The Report screen of a completed order. */
 export function ClosedReport({ inspection }: { inspection: Inspection }): ReactElement {
   const { workOrder, isClosePending, hasResults, signatures } = inspection;
-  const workspace = useWorkspace();
+  const { actor } = useWorkspace();
   const { userSession } = useSignedInState();
-  const runCommand = useReportedCommand();
-  const showToast = useToast();
   const relations = useWorkOrderRelations(workOrder);
-  const { data: byteSize = null, refetch: reloadByteSize } = useReportByteSize(workOrder);
+  const sharing = useReportSharing(inspection);
   const nowMs = useNow();
   useDetailDownload(inspection);
 
-  const { actor } = workspace;
   const hasLink = workOrder.shareToken !== null;
   const canShareLink = hasLink || canCreateShareToken(actor, workOrder);
-
-  async function runPdfCommand(command: typeof openReportPdf): Promise<void> {
-    await runCommand(() => command(workspace, workOrder));
-    await reloadByteSize();
-  }
-
-  async function revokeLink(): Promise<void> {
-    const isRevoked = await runCommand(() => revokeReportLink(workspace, workOrder.id));
-    if (isRevoked) showToast({ message: "The link is revoked." });
-  }
 
   function getLinkHint(): string | null {
     if (!canReadShareToken(actor, workOrder)) {
@@ -76,13 +53,13 @@ export function ClosedReport({ inspection }: { inspection: Inspection }): ReactE
             label={isClosePending ? "Waiting for sync" : "Share link"}
             icon="link-outline"
             isDisabled={isClosePending || !canShareLink}
-            onPress={() => runCommand(() => shareReportLink(workspace, inspection))}
+            onPress={sharing.shareLink}
           />
           <Button
             label="Share PDF"
             icon="share-outline"
             variant="secondary"
-            onPress={() => runPdfCommand(shareReportPdf)}
+            onPress={sharing.sharePdf}
           />
         </ActionBar>
       }
@@ -96,9 +73,9 @@ export function ClosedReport({ inspection }: { inspection: Inspection }): ReactE
       {relations?.rootCause && <RootCauseCard rootCause={relations.rootCause} />}
       <ReportFileCard
         fileName={getReportFileName(workOrder)}
-        byteSize={byteSize}
+        byteSize={sharing.byteSize}
         syncState={isClosePending ? inspection.syncState : "synced"}
-        onOpen={() => runPdfCommand(openReportPdf)}
+        onOpen={sharing.openPdf}
       />
       {signatures.map((signature) => (
         <SignatureCard
@@ -108,7 +85,7 @@ export function ClosedReport({ inspection }: { inspection: Inspection }): ReactE
           nowMs={nowMs}
         />
       ))}
-      {hasLink && canManage(actor.role) && <RevokeLinkButton onRevoke={revokeLink} />}
+      {hasLink && canManage(actor.role) && <RevokeLinkButton onRevoke={sharing.revokeLink} />}
     </SignedInScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { CapturePromptDialog } from "@/components/evidence/CapturePromptDialog";
-import { EvidenceSlot } from "@/components/evidence/EvidenceSlot";
+import { StepEvidence } from "@/components/evidence/StepEvidence";
 import { DraftStepActions } from "@/components/steps/StepActions";
 import { StepField } from "@/components/steps/StepField";
 import { StepIntroduction } from "@/components/steps/StepIntroduction";
@@ -9,7 +9,6 @@ import { SignedInScreen } from "@/components/sync/SignedInScreen";
 import { AutosaveGuard } from "@/components/work-orders/AutosaveGuard";
 import { SYNC_STATE_APPEARANCE } from "@/constants/labels";
 import type { EvidenceDef, FieldDef } from "@/domain/checklist";
-import { getSlotEvidence } from "@/domain/stepStatus";
 import { useAutosavedForm, useSaveState } from "@/hooks/inspection/useAutosavedForm";
 import { useEvidenceCapture } from "@/hooks/inspection/useEvidenceCapture";
 import { useFieldSeries } from "@/hooks/inspection/useFieldSeries";
@@ -22,12 +21,12 @@ import { formatStepPosition, type StepViewProps } from "./stepView";
 
 const SAVE_STATE_LABELS = { saving: "Saving…", failed: "Not saved", saved: null };
 
-function takesTyping(field: FieldDef): boolean {
+function hasTextInput(field: FieldDef): boolean {
   return field.type === "number" || field.type === "text";
 }
 
 export function EditableStep(props: StepViewProps): ReactElement {
-  const { inspection, step, stepIndex, onBack, onNext, onOpenEvidence } = props;
+  const { inspection, step, stepIndex, isJustOpened, onBack, onNext, onOpenEvidence } = props;
   const workspace = useWorkspace();
   const stepKey = { woId: inspection.workOrder.id, stepId: step.id };
   const form = useAutosavedForm(getStepInputs(inspection, step), (changedInputs) =>
@@ -66,6 +65,7 @@ export function EditableStep(props: StepViewProps): ReactElement {
           form={form}
           step={step}
           evidence={inspection.evidence}
+          isNextDisabled={isJustOpened}
           onBack={saveAndGoBack}
           onNext={saveAndGoNext}
         >
@@ -73,31 +73,23 @@ export function EditableStep(props: StepViewProps): ReactElement {
         </DraftStepActions>
       }
     >
-      <StepIntroduction
-        stepStatuses={inspection.stepStatuses}
-        stepIndex={stepIndex}
-        instructions={step.instructions}
-      />
+      <StepIntroduction stepStatuses={inspection.stepStatuses} stepIndex={stepIndex} step={step} />
       {step.fields.map((field, fieldIndex) => (
         <StepField
           key={field.id}
           form={form}
           field={field}
           series={seriesByField.get(field)}
-          nextFieldId={step.fields.slice(fieldIndex + 1).find(takesTyping)?.id}
+          nextFieldId={step.fields.slice(fieldIndex + 1).find(hasTextInput)?.id}
         />
       ))}
-      {step.evidence.map((slot) => (
-        <EvidenceSlot
-          key={slot.id}
-          slot={slot}
-          evidence={getSlotEvidence(inspection.evidence, step.id, slot.id)}
-          pendingStates={inspection.pendingStates}
-          onOpen={onOpenEvidence}
-          onCapture={() => saveAndCapture(slot)}
-          permission={capture.permission}
-        />
-      ))}
+      <StepEvidence
+        inspection={inspection}
+        step={step}
+        onOpen={onOpenEvidence}
+        onCapture={saveAndCapture}
+        permission={capture.permission}
+      />
       <CapturePromptDialog capture={capture} />
     </SignedInScreen>
   );

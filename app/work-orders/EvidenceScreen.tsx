@@ -114,5 +114,5 @@ export function EvidenceScreen({ route, navigation }: RootScreenProps<"Evidence"
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { RootScreenProps } from "@/app/navigation/routes";
-import { MediaStage } from "@/components/evidence/MediaStage";
+import { MediaContainer } from "@/components/evidence/MediaContainer";
 import { MissingEvidence } from "@/components/evidence/MissingEvidence";
 import { PhotoCanvas } from "@/components/evidence/PhotoCanvas";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
@@ -91,7 +91,7 @@ function PhotoEditor({ evidence, onSaved }: PhotoEditorProps): ReactElement {
         </ActionBar>
       }
     >
-      <MediaStage
+      <MediaContainer
         evidence={evidence}
         renderMedia={(uri) => (
           <PhotoCanvas

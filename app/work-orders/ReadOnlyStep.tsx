@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
-import { EvidenceSlot } from "@/components/evidence/EvidenceSlot";
+import { StepEvidence } from "@/components/evidence/StepEvidence";
 import { StepActions } from "@/components/steps/StepActions";
 import { StepAnswer } from "@/components/steps/StepAnswer";
 import { StepIntroduction } from "@/components/steps/StepIntroduction";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
-import { getSlotEvidence } from "@/domain/stepStatus";
 import { useFieldSeries } from "@/hooks/inspection/useFieldSeries";
 import { getStepValues } from "@/services/workOrders/stepState";
 import { joinDetails } from "@/utils/formatText";
@@ -32,11 +31,7 @@ export function ReadOnlyStep(props: StepViewProps): ReactElement {
         />
       }
     >
-      <StepIntroduction
-        stepStatuses={inspection.stepStatuses}
-        stepIndex={stepIndex}
-        instructions={step.instructions}
-      />
+      <StepIntroduction stepStatuses={inspection.stepStatuses} stepIndex={stepIndex} step={step} />
       {step.fields.map((field) => (
         <StepAnswer
           key={field.id}
@@ -45,15 +40,7 @@ export function ReadOnlyStep(props: StepViewProps): ReactElement {
           series={seriesByField.get(field)}
         />
       ))}
-      {step.evidence.map((slot) => (
-        <EvidenceSlot
-          key={slot.id}
-          slot={slot}
-          evidence={getSlotEvidence(inspection.evidence, step.id, slot.id)}
-          pendingStates={inspection.pendingStates}
-          onOpen={onOpenEvidence}
-        />
-      ))}
+      <StepEvidence inspection={inspection} step={step} onOpen={onOpenEvidence} />
     </SignedInScreen>
   );
 }

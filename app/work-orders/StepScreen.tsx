@@ -7,6 +7,7 @@ import { InspectionFallback } from "@/components/work-orders/InspectionFallback"
 import { SummaryReadings } from "@/components/work-orders/SummaryReadings";
 import { getFirstIncompleteStepIndex, isStepLocked } from "@/domain/stepStatus";
 import { useInspection } from "@/hooks/useInspection";
+import { useIsRecentlyChanged } from "@/hooks/useIsRecentlyChanged";
 
 import { EditableStep } from "./EditableStep";
 import { ReadOnlyStep } from "./ReadOnlyStep";
@@ -15,6 +16,7 @@ import type { StepViewProps } from "./stepView";
 export function StepScreen({ route, navigation }: RootScreenProps<"Step">): ReactElement {
   const { workOrderId, stepId } = route.params;
   const query = useInspection(workOrderId);
+  const isJustOpened = useIsRecentlyChanged(stepId);
   if (!query.data) return <InspectionFallback title="Step" query={query} />;
 
   const inspection = query.data;
@@ -73,6 +75,7 @@ export function StepScreen({ route, navigation }: RootScreenProps<"Step">): Reac
     inspection,
     step,
     stepIndex,
+    isJustOpened,
     onBack: () => openStep(stepIndex - 1),
     onNext: () => openStep(stepIndex + 1),
     onOpenEvidence: (evidenceId) => navigation.navigate("Evidence", { workOrderId, evidenceId }),

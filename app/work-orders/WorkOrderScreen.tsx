@@ -86,7 +86,10 @@ function WorkOrderOverview({ inspection }: { inspection: Inspection }): ReactEle
         </ActionBar>
       }
     >
-      <RefusedWorkNotice inspection={inspection} />
+      <RefusedWorkNotice
+        inspection={inspection}
+        onOpen={() => navigation.navigate("Activity", { workOrderId, isUnappliedOnly: true })}
+      />
       <WithdrawnCloseNotice inspection={inspection} />
       <AssignmentNotice
         inspection={inspection}
@@ -115,7 +118,7 @@ function WorkOrderOverview({ inspection }: { inspection: Inspection }): ReactEle
           onOpenReport={openReport}
         />
       )}
-      <ActivityLink workOrderId={workOrderId} />
+      <ActivityLink onPress={() => navigation.navigate("Activity", { workOrderId })} />
     </SignedInScreen>
   );
 }

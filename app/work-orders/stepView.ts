@@ -6,6 +6,8 @@ export interface StepViewProps {
   inspection: Inspection;
   step: TemplateStep;
   stepIndex: number;
+  /** Next is where it was on the previous step, so a double tap would pass over this one. */
+  isJustOpened: boolean;
   onBack: () => void;
   onNext: () => void;
   onOpenEvidence: (evidenceId: string) => void;

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Notice } from "@/components/ui";
@@ -11,10 +10,10 @@ import { formatCount } from "@/utils/formatNumber";
 
 interface RefusedWorkNoticeProps {
   inspection: Inspection;
+  onOpen: () => void;
 }
 
-function RefusedWorkSummary({ inspection }: RefusedWorkNoticeProps): ReactElement | null {
-  const navigation = useNavigation();
+function RefusedWorkSummary({ inspection, onOpen }: RefusedWorkNoticeProps): ReactElement | null {
   useActivityDownload(inspection);
   const refusedEntries = useTimeline(inspection).entries.filter(
     (entry) => entry.outcome === "refused",
@@ -22,23 +21,22 @@ function RefusedWorkSummary({ inspection }: RefusedWorkNoticeProps): ReactElemen
   if (refusedEntries.length === 0) return null;
 
   const names = getDistinctValues(refusedEntries.map((entry) => entry.actorName)).join(", ");
-  const params = { workOrderId: inspection.workOrder.id, isUnappliedOnly: true };
   return (
     <Notice
       tone="primary"
       title={`${formatCount(refusedEntries.length, "change")} arrived after the close`}
       message={`This work by ${names} is not in the report.`}
-      action={{
-        label: "See what was not applied",
-        onPress: () => navigation.navigate("Activity", params),
-      }}
+      action={{ label: "See what was not applied", onPress: onOpen }}
     />
   );
 }
 
 /** Tells a manager that a closed order has work which the server refused. */
-export function RefusedWorkNotice({ inspection }: RefusedWorkNoticeProps): ReactElement | null {
+export function RefusedWorkNotice({
+  inspection,
+  onOpen,
+}: RefusedWorkNoticeProps): ReactElement | null {
   const isManager = canManage(useWorkspace().actor.role);
   if (!isManager || inspection.workOrder.status !== "completed") return null;
-  return <RefusedWorkSummary inspection={inspection} />;
+  return <RefusedWorkSummary inspection={inspection} onOpen={onOpen} />;
 }

@@ -49,6 +49,7 @@ export function CapturePromptDialog({
           title={`The ${prompt.pending.mediaType} is not saved yet`}
           message={`${prompt.message} The ${prompt.pending.mediaType} is kept while this message is open.`}
           actions={[{ label: "Save again", onPress: () => retrySave(prompt.pending) }]}
+          isDismissible={false}
           closeLabel={`Discard ${prompt.pending.mediaType}`}
         />
       );

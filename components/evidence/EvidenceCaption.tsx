@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Row, SyncBadge, Text } from "@/components/ui";
-import { SPACING } from "@/constants/theme";
+import { MAX_HEADER_FONT_SCALE, SPACING } from "@/constants/theme";
 import type { Evidence } from "@/services/api/types";
 import type { SyncState } from "@/services/database/queueItems";
 import { formatDateTime } from "@/utils/formatDate";
@@ -16,6 +16,7 @@ interface EvidenceCaptionProps {
   nowMs: number;
 }
 
+/** It does not scroll, so its text grows only as much as the header's. */
 export function EvidenceCaption({
   evidence,
   hint,
@@ -25,13 +26,19 @@ export function EvidenceCaption({
   const time = capitalizeFirstLetter(formatDateTime(evidence.capturedAt, nowMs));
   return (
     <View style={styles.caption}>
-      <Row>
-        <Text variant="label" weight="semibold" numberOfLines={2} style={styles.hint}>
+      <Row isWrapping style={styles.row}>
+        <Text
+          variant="label"
+          weight="semibold"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.hint}
+        >
           {hint}
         </Text>
         <SyncBadge state={syncState} />
       </Row>
-      <Text variant="footnote" color="textMuted">
+      <Text variant="footnote" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {joinDetails(time, formatCoordinates(evidence))}
       </Text>
     </View>
@@ -40,5 +47,6 @@ export function EvidenceCaption({
 
 const styles = StyleSheet.create({
   caption: { gap: 2, paddingVertical: SPACING.xs },
-  hint: { flex: 1 },
+  row: { rowGap: 2 },
+  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
 });

@@ -1,18 +1,15 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MarkLayer } from "@/components/drawing/MarkLayer";
 import { Icon, IconHolder, Row, Text, Touchable, useColors } from "@/components/ui";
 import { SYNC_STATE_APPEARANCE } from "@/constants/labels";
 import { RADII, SPACING } from "@/constants/theme";
-import { getPhotoSize } from "@/domain/drawing";
-import { useMediaUri } from "@/hooks/useMediaUri";
 import type { Evidence } from "@/services/api/types";
 import type { SyncState } from "@/services/database/queueItems";
-import { getImagePath } from "@/services/report/reportImages";
 import { formatClipDuration } from "@/utils/formatDate";
 import { MEDIA_TYPE_LABELS } from "@/utils/formatInspection";
+
+import { EvidenceImage } from "./EvidenceImage";
 
 export const THUMBNAIL_HEIGHT = 68;
 
@@ -31,9 +28,8 @@ export function EvidenceThumbnail({
   onPress,
 }: EvidenceThumbnailProps): ReactElement {
   const colors = useColors();
-  const { data: uri } = useMediaUri(getImagePath(evidence), "thumbnail");
   const { label, icon, tone } = SYNC_STATE_APPEARANCE[syncState];
-  const { mediaType, marks, durationMs } = evidence;
+  const { mediaType, durationMs } = evidence;
 
   return (
     <Touchable
@@ -41,14 +37,7 @@ export function EvidenceThumbnail({
       onPress={onPress}
       style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
     >
-      {uri ? (
-        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Icon name={mediaType === "video" ? "film-outline" : "image-outline"} color="textMuted" />
-      )}
-      {uri && marks.length > 0 && (
-        <MarkLayer marks={marks} photoSize={getPhotoSize(evidence)} fit="cover" />
-      )}
+      <EvidenceImage evidence={evidence} />
       {mediaType === "video" && (
         <Row gap={2} style={[styles.duration, { backgroundColor: colors.mediaScrim }]}>
           <Icon name="play" size={10} color="onSolid" />

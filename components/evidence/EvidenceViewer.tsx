@@ -7,7 +7,7 @@ import { MarkLayer } from "@/components/drawing/MarkLayer";
 import { getPhotoSize } from "@/domain/drawing";
 import type { Evidence } from "@/services/api/types";
 
-import { MediaStage } from "./MediaStage";
+import { MediaContainer } from "./MediaContainer";
 import { ZoomableView } from "./ZoomableView";
 
 function VideoPlayback({ uri }: { uri: string }): ReactElement {
@@ -41,7 +41,7 @@ export function EvidenceViewer({ evidence, description }: EvidenceViewerProps): 
     );
   }
 
-  return <MediaStage evidence={evidence} renderMedia={renderMedia} />;
+  return <MediaContainer evidence={evidence} renderMedia={renderMedia} />;
 }
 
 const styles = StyleSheet.create({

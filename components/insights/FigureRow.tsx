@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon, Row, Text, Touchable } from "@/components/ui";
 import { SIZES, SPACING } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { formatCount, formatNumber } from "@/utils/formatNumber";
-
-/** With larger text, a long word needs the width of the picture too. */
-const MAX_FONT_SCALE_WITH_LEADING = 1.5;
 
 interface FigureRowProps {
   title: string;
@@ -27,7 +25,7 @@ export function FigureRow({
   children,
   onPress,
 }: FigureRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isEmpty = failureCount === 0;
   const color = isEmpty ? "textMuted" : "text";
   return (
@@ -37,7 +35,7 @@ export function FigureRow({
       onPress={onPress}
       style={styles.row}
     >
-      {fontScale <= MAX_FONT_SCALE_WITH_LEADING && leading}
+      {!isLargeText && leading}
       <View style={styles.content}>
         <Text variant="label" weight="semibold" color={color}>
           {title}

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { IconHolder, Text, useColors } from "@/components/ui";
+import { IconHolder, Text, useAnnouncement, useColors } from "@/components/ui";
 import { RADII, SPACING } from "@/constants/theme";
 
 export function ClosedHeadline({ message }: { message: string }): ReactElement {
   const colors = useColors();
+  useAnnouncement(`Order closed. ${message}`);
   return (
     <View style={styles.headline}>
       <View style={[styles.halo, { backgroundColor: colors.successHalo }]}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, Icon, IconHolder, Row, Text } from "@/components/ui";
 import { SPACING } from "@/constants/theme";
 import { SIGNATURE_ASPECT_RATIO, type SignerRole } from "@/domain/drawing";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { Signature } from "@/services/api/types";
 import { formatDateTime } from "@/utils/formatDate";
 import { SIGNER_ROLE_LABELS } from "@/utils/formatInspection";
@@ -25,6 +26,7 @@ export function SignatureCard({
   nowMs,
   onPress,
 }: SignatureCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const label = `${SIGNER_ROLE_LABELS[role]} signature`;
 
   if (!signature) {
@@ -46,8 +48,8 @@ export function SignatureCard({
 
   return (
     <Card onPress={onPress}>
-      <Row>
-        <View style={styles.texts}>
+      <Row isWrapping={isLargeText}>
+        <View style={isLargeText ? styles.fullWidthTexts : styles.texts}>
           <Text variant="footnote" color="textMuted">
             {label}
           </Text>
@@ -66,5 +68,6 @@ export function SignatureCard({
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
+  fullWidthTexts: { width: "100%" },
   preview: { width: 140, aspectRatio: SIGNATURE_ASPECT_RATIO },
 });

@@ -9,7 +9,7 @@ import type { FieldDef } from "@/domain/checklist";
 export function CheckFailure({ field }: { field: FieldDef }): ReactElement {
   const cause = field.type === "number" ? "Out of tolerance" : "Check failed";
   const message = `${cause}. This fails the order.`;
-  useAnnouncement(message);
+  useAnnouncement(`${field.label}: ${message}`);
 
   return (
     <Row gap={SPACING.xs}>

@@ -8,13 +8,16 @@ import { isFailingValue } from "@/domain/checks";
 import { parseFieldInput } from "@/domain/fieldValidation";
 import type { AutosavedField } from "@/hooks/inspection/useAutosavedForm";
 import type { ReadingSeries } from "@/services/readings/readingSeries";
-import { formatRange } from "@/utils/formatNumber";
+import { formatRange, localizeDecimals } from "@/utils/formatNumber";
 import { joinDetails } from "@/utils/formatText";
 
 import { CheckFailure } from "./CheckFailure";
 import { ReadingTrend } from "./ReadingTrend";
 
 const MAX_INPUT_LENGTH = 24;
+/** A clipped number reads as another number, so the value gets the width before anything else. */
+const MAX_INLINE_UNIT_LENGTH = 5;
+const MAX_INPUT_FONT_SCALE = 1.4;
 
 /** A sign or a separator alone is the start of a number, and not yet a mistake. */
 const NUMBER_PREFIX_PATTERN = /^-?[.,]?$/;
@@ -43,7 +46,7 @@ function SignButton({ label, onPress }: { label: string; onPress: () => void }):
 interface MeasurementInputProps extends AutosavedField {
   field: FieldDef;
   series: ReadingSeries | undefined;
-  /** Moves the focus to the next field that takes typing, if there is one. */
+  /** Moves the focus to the next field with a text input, if there is one. */
   onNext: (() => void) | undefined;
 }
 
@@ -61,8 +64,12 @@ export function MeasurementInput({
   const value = parsed.state === "valid" ? Number(parsed.value) : null;
   const isFailing = value !== null && isFailingValue(field, value);
   const hasError = parsed.state === "rejected" && !NUMBER_PREFIX_PATTERN.test(text);
+  const error = hasError ? localizeDecimals(parsed.message) : null;
   const range = formatRange(field.min, field.max, field.unit);
   const passRange = formatRange(field.passMin, field.passMax, field.unit);
+  const hint = passRange ? `Pass range ${passRange}` : undefined;
+  const { unit = "" } = field;
+  const isUnitInline = unit !== "" && unit.length <= MAX_INLINE_UNIT_LENGTH;
   const allowsNegative = field.min === undefined || field.min < 0;
 
   return (
@@ -70,10 +77,12 @@ export function MeasurementInput({
       <TextField
         ref={inputRef}
         label={field.label}
-        labelDetail={joinDetails(!field.required && "Optional", range)}
-        hint={passRange ? `Pass range ${passRange}` : undefined}
-        error={hasError ? parsed.message : null}
+        labelDetail={joinDetails(!field.required && "Optional", range ?? (!isUnitInline && unit))}
+        hint={hint}
+        error={error}
+        accessibilityHint={error ?? joinDetails(range ?? unit, hint)}
         variant="measurement"
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         inputMode="decimal"
         maxLength={MAX_INPUT_LENGTH}
         autoCorrect={false}
@@ -90,7 +99,11 @@ export function MeasurementInput({
         }
         trailing={
           <>
-            {Boolean(field.unit) && <Text color="textMuted">{field.unit}</Text>}
+            {isUnitInline && (
+              <Text color="textMuted" maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}>
+                {unit}
+              </Text>
+            )}
             {value !== null && !isFailing && (
               <Icon name="checkmark-circle" size={22} color="success" />
             )}

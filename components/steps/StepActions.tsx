@@ -43,17 +43,18 @@ export function StepActions({
   );
 }
 
-interface DraftStepActionsProps extends Pick<StepActionsProps, "onBack" | "onNext" | "children"> {
+interface DraftStepActionsProps extends Omit<StepActionsProps, "hint"> {
   form: AutosavedForm;
   step: TemplateStep;
   evidence: readonly SlotEvidence[];
 }
 
-/** Follows the form and not the database, so Next is enabled with the keystroke that earns it. */
+/** Follows the form and not the database, so Next is enabled by the keystroke that completes the step. */
 export function DraftStepActions({
   form,
   step,
   evidence,
+  isNextDisabled,
   ...actionProps
 }: DraftStepActionsProps): ReactElement {
   const status = getDraftStatus(step, useWatch({ control: form.control }), evidence);
@@ -61,7 +62,7 @@ export function DraftStepActions({
     <StepActions
       {...actionProps}
       hint={describeMissingInputs(status)}
-      isNextDisabled={!status.isComplete}
+      isNextDisabled={isNextDisabled || !status.isComplete}
     />
   );
 }

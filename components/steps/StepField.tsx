@@ -13,7 +13,7 @@ interface StepFieldProps {
   form: AutosavedForm;
   field: FieldDef;
   series: ReadingSeries | undefined;
-  /** The next field that takes typing. */
+  /** The next field with a text input. */
   nextFieldId: string | undefined;
 }
 

@@ -1,26 +1,41 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Icon, Row, Text, useColors } from "@/components/ui";
-import { RADII, SPACING } from "@/constants/theme";
+import { Icon, Row, Text, useAnnouncement, useColors } from "@/components/ui";
+import { MAX_HEADER_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import type { TemplateStep } from "@/domain/checklist";
 import { isStepLocked, type StepStatus } from "@/domain/stepStatus";
 
 /** With more steps than this, gaps would take up the bar. */
 const MAX_SEPARATED_STEP_COUNT = 20;
 
+/** What the back button and the sync chip take from the header, in points. */
+const HEADER_CONTROLS_WIDTH = 160;
+const TITLE_CHARACTER_WIDTH = 10;
+
+/** The header has one line for the title. */
+function useIsTitleTruncated(title: string): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, MAX_HEADER_FONT_SCALE);
+  return title.length * TITLE_CHARACTER_WIDTH * scale > width - HEADER_CONTROLS_WIDTH;
+}
+
 interface StepIntroductionProps {
   stepStatuses: readonly StepStatus[];
   stepIndex: number;
-  instructions: string;
+  step: TemplateStep;
 }
 
 /** The step's position in the checklist, and its instructions. */
 export function StepIntroduction({
   stepStatuses,
   stepIndex,
-  instructions,
+  step: { title, instructions },
 }: StepIntroductionProps): ReactElement {
   const colors = useColors();
+  const isTitleTruncated = useIsTitleTruncated(title);
+  // One step replaces another with no screen transition, which a screen reader would not notice.
+  useAnnouncement(`Step ${stepIndex + 1} of ${stepStatuses.length}, ${title}`);
 
   function getSegmentColor(status: StepStatus, index: number): string {
     if (index === stepIndex) return colors.primary;
@@ -38,6 +53,11 @@ export function StepIntroduction({
           />
         ))}
       </Row>
+      {isTitleTruncated && (
+        <Text aria-hidden weight="semibold">
+          {title}
+        </Text>
+      )}
       {instructions.trim() !== "" && (
         <Row style={styles.instructions}>
           <Icon name="information-circle-outline" color="primaryText" />

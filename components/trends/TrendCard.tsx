@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Badge, Card, Icon, Row, Text } from "@/components/ui";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { Trend } from "@/services/insights/trends";
 import { formatCount, formatMeasurement, formatRange } from "@/utils/formatNumber";
 import { capitalizeFirstLetter, joinDetails } from "@/utils/formatText";
@@ -16,6 +17,7 @@ interface TrendCardProps {
 
 export function TrendCard({ trend, nowMs, onPress }: TrendCardProps): ReactElement | null {
   const { label, unit, points, readingCount, stepTitle } = trend;
+  const isLargeText = useIsLargeText();
   const latestPoint = points.at(-1);
   if (!latestPoint) return null;
 
@@ -40,13 +42,13 @@ export function TrendCard({ trend, nowMs, onPress }: TrendCardProps): ReactEleme
       onPress={onPress}
     >
       <Row isWrapping style={styles.heading}>
-        <View style={styles.titles}>
+        <View style={isLargeText ? styles.fullWidthTitles : styles.titles}>
           <Text weight="semibold">{label}</Text>
           <Text variant="footnote" color="textMuted">
             {details}
           </Text>
         </View>
-        <View>
+        <View style={styles.trailing}>
           <Text
             variant="title"
             align="right"
@@ -65,7 +67,7 @@ export function TrendCard({ trend, nowMs, onPress }: TrendCardProps): ReactEleme
         {!failures && passRange !== null && (
           <Badge label="In tolerance" tone="success" icon="checkmark" />
         )}
-        <Row gap={2} style={styles.readingsLink}>
+        <Row gap={2} style={styles.trailing}>
           <Text variant="footnote" color="textMuted">
             {readings}
           </Text>
@@ -79,5 +81,6 @@ export function TrendCard({ trend, nowMs, onPress }: TrendCardProps): ReactEleme
 const styles = StyleSheet.create({
   heading: { alignItems: "flex-start" },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  readingsLink: { marginLeft: "auto" },
+  fullWidthTitles: { width: "100%" },
+  trailing: { marginLeft: "auto" },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Line, Polygon, Polyline, Rect, Text as SvgText } from "react-native-svg";
 
 import { Row, Text, useColors } from "@/components/ui";
-import { MAX_FONT_SCALE, SPACING, TEXT_STYLES } from "@/constants/theme";
+import { SPACING, TEXT_STYLES } from "@/constants/theme";
 import type { Trend } from "@/services/insights/trends";
 import { getDistinctValues } from "@/utils/collections";
 import { formatDate } from "@/utils/formatDate";
@@ -12,6 +12,8 @@ import { formatMeasurement } from "@/utils/formatNumber";
 import { getTickValues, getTrendGeometry, type TrendGeometry } from "./trendGeometry";
 
 const PLOT_HEIGHT = 104;
+/** The two dates must fit on one line. The readings sheet repeats them at full size. */
+const MAX_LABEL_FONT_SCALE = 1.4;
 /** The width of a digit in Inter, as a share of the font size. */
 const DIGIT_WIDTH_RATIO = 0.65;
 
@@ -31,7 +33,7 @@ export function TrendChart({ trend, nowMs }: { trend: Trend; nowMs: number }): R
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
 
-  const fontSize = TEXT_STYLES.caption.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const fontSize = TEXT_STYLES.caption.fontSize * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
   const tickLength = Math.max(3, ...getTickValues(trend).map((value) => String(value).length));
   const left = tickLength * fontSize * DIGIT_WIDTH_RATIO + SPACING.sm;
   const area = { left, width: Math.max(width - left, 0), height: PLOT_HEIGHT };
@@ -95,7 +97,12 @@ export function TrendChart({ trend, nowMs }: { trend: Trend; nowMs: number }): R
         ]}
       >
         {dates.map((date) => (
-          <Text key={date} variant="caption" color="textMuted">
+          <Text
+            key={date}
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {date}
           </Text>
         ))}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SIZES, SPACING } from "@/constants/theme";
+import { MAX_HEADER_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 
 import { Text } from "./Text";
 import { useBottomInset } from "./useBottomInset";
@@ -39,6 +39,7 @@ export function ActionBar({ hint, isPlain = false, children }: ActionBarProps): 
             color="textMuted"
             align="center"
             numberOfLines={3}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {hint}
           </Text>

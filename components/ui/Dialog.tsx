@@ -19,6 +19,8 @@ interface DialogProps {
   actions?: readonly ComponentProps<typeof Button>[];
   closeLabel?: string;
   onClose: () => void;
+  /** False when closing loses data: the back button and a tap outside then do nothing. */
+  isDismissible?: boolean;
   /** Shown between the message and the buttons. */
   children?: ReactNode;
 }
@@ -32,19 +34,24 @@ export function Dialog({
   actions = [],
   closeLabel = actions.length > 0 ? "Cancel" : "OK",
   onClose,
+  isDismissible = true,
   children,
 }: DialogProps): ReactElement | null {
   if (!isVisible) return null;
 
   return (
-    <Overlay placement="center" onClose={onClose} panelStyle={styles.dialog}>
+    <Overlay
+      placement="center"
+      onClose={() => isDismissible && onClose()}
+      panelStyle={styles.dialog}
+    >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.summary}>
           <IconHolder icon={icon} tone={tone} size={60} />
           <Text role="heading" variant="title" align="center">
             {title}
           </Text>
-          <Text variant="label" color="textMuted" align="center">
+          <Text variant="label" color="textMuted" align="center" style={styles.message}>
             {message}
           </Text>
         </View>
@@ -69,5 +76,6 @@ const styles = StyleSheet.create({
   },
   content: { gap: SPACING.lg, padding: SPACING.xl },
   summary: { alignItems: "center", gap: SPACING.sm },
+  message: { alignSelf: "stretch" },
   actions: { gap: SPACING.sm },
 });

@@ -29,23 +29,31 @@ function CurrentStepMarker({ stepNumber }: { stepNumber: number }): ReactElement
   );
 }
 
-function renderResultSummary(inspection: Inspection, step: TemplateStep): ReactNode {
+interface StepSummary {
+  failure: string | null;
+  counts: string[];
+}
+
+function summarizeStep(inspection: Inspection, step: TemplateStep): StepSummary {
   const mediaCounts = formatMediaCounts(
     inspection.evidence.filter((item) => item.stepId === step.id),
   );
   const failedCount = getFailedChecks([step], inspection.stepResults).length;
-  if (failedCount === 0) {
-    const values = getStepValues(inspection, step.id);
-    const answeredFields = step.fields.filter((field) => values[field.id] !== undefined);
-    return joinDetails(...formatFieldCounts(answeredFields), ...mediaCounts) || "Done";
-  }
+  if (failedCount > 0) return { failure: formatFailedCheckCount(failedCount), counts: mediaCounts };
 
+  const values = getStepValues(inspection, step.id);
+  const answeredFields = step.fields.filter((field) => values[field.id] !== undefined);
+  return { failure: null, counts: [...formatFieldCounts(answeredFields), ...mediaCounts] };
+}
+
+function renderSummary({ failure, counts }: StepSummary): ReactNode {
+  if (failure === null) return joinDetails(...counts) || "Done";
   return (
     <>
       <Text variant="footnote" weight="semibold" color="danger">
-        {formatFailedCheckCount(failedCount)}
+        {failure}
       </Text>
-      {mediaCounts.map((count) => ` · ${count}`).join("")}
+      {counts.map((count) => ` · ${count}`).join("")}
     </>
   );
 }
@@ -63,11 +71,13 @@ export function StepList({ inspection, onOpenStep }: StepListProps): ReactElemen
   function renderRow(step: TemplateStep, stepIndex: number): ReactElement {
     const rowProps = { title: step.title, onPress: () => onOpenStep(step.id) };
     if (stepIndex < currentIndex) {
+      const summary = summarizeStep(inspection, step);
       return (
         <ListRow
           key={step.id}
           {...rowProps}
-          subtitle={renderResultSummary(inspection, step)}
+          aria-label={`${step.title}, complete, ${joinDetails(summary.failure, ...summary.counts)}`}
+          subtitle={renderSummary(summary)}
           leading={<IconHolder icon="checkmark" tone="success" isSolid size={STEP_MARKER_SIZE} />}
         />
       );

@@ -16,6 +16,7 @@ import {
 import { SPACING } from "@/constants/theme";
 import { getAssetTitle } from "@/domain/asset";
 import { countCompleteSteps } from "@/domain/stepStatus";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { Inspection } from "@/services/workOrders/inspection";
 import { formatCount } from "@/utils/formatNumber";
 import { joinDetails } from "@/utils/formatText";
@@ -31,6 +32,7 @@ export function WorkOrderHero({
   pastOrderCount,
   onOpenAsset,
 }: WorkOrderHeroProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const stepCount = stepStatuses.length;
   const completeCount =
     workOrder.status === "completed" ? stepCount : countCompleteSteps(stepStatuses);
@@ -39,7 +41,7 @@ export function WorkOrderHero({
     <Card variant="hero">
       <Touchable onPress={onOpenAsset} accessibilityHint="Opens the asset and its history">
         <Row gap={SPACING.md}>
-          <AssetThumbnail asset={asset} size={56} />
+          {!isLargeText && <AssetThumbnail asset={asset} size={56} />}
           <View style={styles.fill}>
             <Text weight="semibold" color="onHero">
               {getAssetTitle(asset)}

@@ -1,14 +1,9 @@
-import { mkdir, writeFile } from "node:fs/promises";
-import path from "node:path";
-
-import { ROOT_DIRECTORY } from "@/dev/scripts/environment";
-
 import { createApiClient } from "../support/apiClient";
 import { expect, test } from "../support/fixtures";
 import { InspectionPage, signInWithPhotos } from "../support/inspectionPage";
+import { saveReport } from "../support/pdf";
 import { getRunEnvironment } from "../support/runEnvironment";
 
-const REPORT_PATH = path.join(ROOT_DIRECTORY, "screenshots", "inspection", "report.pdf");
 const LONG_TEXT = "The unit trips on high temperature after twenty minutes under load. ";
 
 test("steps, evidence and close", async ({ app, page, api, capture }) => {
@@ -50,6 +45,7 @@ test("steps, evidence and close", async ({ app, page, api, capture }) => {
   await inspection.getInput("Vibration").fill("3.1");
   await app.updateSettings({ isCameraDenied: true });
   await inspection.pressButton("Record video");
+  await expect(inspection.getButton("Not now")).toBeVisible();
   await capture("camera-denied-prompt");
   await inspection.pressButton("Not now");
   await capture("camera-denied");
@@ -92,8 +88,7 @@ test("steps, evidence and close", async ({ app, page, api, capture }) => {
   await capture("closed-offline");
 
   await inspection.pressButton("Share PDF");
-  await mkdir(path.dirname(REPORT_PATH), { recursive: true });
-  await writeFile(REPORT_PATH, (await app.takeSharedPdf()).bytes);
+  await saveReport("inspection", (await app.takeSharedPdf()).bytes);
   await inspection.pressButton("Go back");
   await capture("work-order-closed");
   await inspection.pressButton(/Pressure and voltage/);
@@ -152,11 +147,17 @@ test("work order states", async ({ app, page, api, capture }) => {
   await inspection.pressButton("Close order");
   await inspection.chooseCause("No fault found");
   await inspection.pressButton("Review and close");
-  await page.route(`${getRunEnvironment().printUrl}/**`, (route) => route.abort(), { times: 1 });
+  const printUrl = `${getRunEnvironment().printUrl}/**`;
+  await page.route(printUrl, (route) => route.abort(), { times: 1 });
   await inspection.pressButton("Close order");
   await expect(inspection.getText("The order is not closed")).toBeVisible();
   await capture("close-failed");
+  let releasePrinter = () => {};
+  const printerRelease = new Promise<void>((resolve) => (releasePrinter = resolve));
+  await page.route(printUrl, (route) => printerRelease.then(() => route.continue()), { times: 1 });
   await inspection.pressButton("Close order");
+  await capture("closing");
+  releasePrinter();
   await inspection.pressButton("Share PDF");
   await app.takeSharedPdf();
   await updateOrder(1078, { flagged: true });

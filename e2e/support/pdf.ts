@@ -1,4 +1,16 @@
+import { mkdir, writeFile } from "node:fs/promises";
+import path from "node:path";
+
 import { extractImages, extractText, getDocumentProxy } from "unpdf";
+
+import { ROOT_DIRECTORY } from "@/dev/scripts/environment";
+
+/** Writes `report.pdf` beside the screenshots of a scenario. */
+export async function saveReport(scenarioName: string, bytes: Uint8Array) {
+  const directory = path.join(ROOT_DIRECTORY, "screenshots", scenarioName);
+  await mkdir(directory, { recursive: true });
+  await writeFile(path.join(directory, "report.pdf"), bytes);
+}
 
 /** Returns a PDF's text, with white space collapsed, and its decoded raster images. */
 export async function readPdf(bytes: Uint8Array) {

@@ -4,7 +4,6 @@ import { useLocalQuery } from "@/hooks/useLocalQuery";
 import { useSyncStatus, useWorkspace } from "@/hooks/useSession";
 import type { LocalWorkOrder } from "@/services/database/editableRecords";
 import { checkReportPhotos } from "@/services/report/reportImages";
-import { findReportByteSize } from "@/services/report/shareReport";
 import type { Inspection } from "@/services/workOrders/inspection";
 import { downloadWorkOrderDetail } from "@/services/workOrders/workOrderDetail";
 import {
@@ -53,14 +52,5 @@ export function useReportPhotoCheck(inspection: Inspection): UseQueryResult<stri
     queryKey: ["reportPhotoCheck", workspace.uid, evidenceIds, isOffline],
     queryFn: () => checkReportPhotos(workspace, inspection),
     placeholderData: keepPreviousData,
-  });
-}
-
-/** The data is null while the PDF is not on the phone. */
-export function useReportByteSize({ reportPath }: LocalWorkOrder): UseQueryResult<number | null> {
-  const workspace = useWorkspace();
-  return useQuery({
-    queryKey: ["reportByteSize", workspace.uid, reportPath],
-    queryFn: () => (reportPath === null ? null : findReportByteSize(workspace, reportPath)),
   });
 }

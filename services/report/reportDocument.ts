@@ -31,7 +31,7 @@ export function renderReport(data: ReportData): string {
       <body>
         ${renderSummary(data)}
         <div class="new-page">${renderSteps(data)}</div>
-        <p class="colophon muted unbroken">
+        <p class="end-note muted unbroken">
           End of the report on ${orderName}. ${evidence.length > 0 && EVIDENCE_NOTE}
         </p>
       </body>

@@ -9,6 +9,7 @@ import { html, type Html } from "./html";
 import type { ReportData } from "./reportData";
 
 export interface Measurement {
+  stepTitle: string;
   field: FieldDef;
   value: FieldValue | undefined;
   range: string | null;
@@ -20,6 +21,7 @@ export function listMeasurements({ inspection, readingSeries }: ReportData): Mea
   return getMeasurementFields(inspection.template.steps).map(({ step, field, readingKey }) => {
     const previous = readingSeries[readingKey]?.points.at(-1);
     return {
+      stepTitle: step.title,
       field,
       value: getStepValues(inspection, step.id)[field.id],
       range: formatRange(field.min, field.max, field.unit),

@@ -1,32 +1,18 @@
-import { LIGHT_COLORS } from "@/constants/theme";
 import type { FieldDef, FieldValue, TemplateStep } from "@/domain/checklist";
 import { getCheckResults } from "@/domain/checks";
-import {
-  getMarkPath,
-  getMarkStrokeWidth,
-  getPhotoSize,
-  MARK_OUTLINE_SCALE,
-} from "@/domain/drawing";
-import { getSlotEvidence } from "@/domain/stepStatus";
-import type { Evidence } from "@/services/api/types";
 import { getStepValues } from "@/services/workOrders/stepState";
-import { formatClipDuration } from "@/utils/formatDate";
-import { formatCoordinates, formatFailedCheckCount } from "@/utils/formatInspection";
-import { joinDetails } from "@/utils/formatText";
+import { formatFailedCheckCount } from "@/utils/formatInspection";
 
 import { html, type Html } from "./html";
 import type { ReportData } from "./reportData";
-import { getImagePath } from "./reportImages";
-import {
-  listMeasurements,
-  renderHeading,
-  renderPair,
-  renderValueCell,
-  type Measurement,
-} from "./reportParts";
-import { formatZonedTime } from "./reportTime";
+import { renderFigureRows } from "./reportFigures";
+import { listMeasurements, renderHeading, renderValueCell, type Measurement } from "./reportParts";
 
 const DETAIL_COLUMN_COUNT = 3;
+/** A page break leaves at least this many of a step's rows on each side. */
+const MIN_ROWS_PER_PAGE = 3;
+/** A longer answer is a paragraph, since a table row cannot continue on the next page. */
+const MAX_CELL_TEXT_LENGTH = 200;
 
 function renderStatus(step: TemplateStep, { inspection }: ReportData): Html {
   const checks = getCheckResults([step], inspection.stepResults);
@@ -60,63 +46,29 @@ function renderAnswer(
   </table>`;
 }
 
-/** The `viewBox` fits the frame exactly as `object-fit: contain` fits the photo under it. */
-function renderMarks(evidence: Evidence): Html | null {
-  if (evidence.marks.length === 0) return null;
-  const size = getPhotoSize(evidence);
-  const path = evidence.marks.map((mark) => getMarkPath(mark, size)).join("");
-  const strokeWidth = getMarkStrokeWidth(size);
-  return html`<svg
-    viewBox="0 0 ${size.width} ${size.height}"
-    fill="none"
-    stroke-linecap="round"
-    stroke-linejoin="round"
-  >
-    <path
-      d="${path}"
-      stroke="${LIGHT_COLORS.onSolid}"
-      stroke-width="${strokeWidth * MARK_OUTLINE_SCALE}"
-    />
-    <path d="${path}" stroke="${LIGHT_COLORS.dangerSolid}" stroke-width="${strokeWidth}" />
-  </svg>`;
+function isLongText(value: FieldValue | undefined): boolean {
+  return typeof value === "string" && value.length > MAX_CELL_TEXT_LENGTH;
 }
 
-function renderFigure(evidence: Evidence, hint: string, { images }: ReportData): Html {
-  const { mediaType, durationMs, capturedAt, sha256 } = evidence;
-  const image = images.get(getImagePath(evidence) ?? "");
-  const videoLabel = joinDetails("Video", durationMs !== null && formatClipDuration(durationMs));
-
-  return html`<div class="frame">
-      ${image && html`<img src="${image}" alt="${hint}" />`} ${renderMarks(evidence)}
-      ${mediaType === "video" && html`<span class="badge">${videoLabel}</span>`}
-    </div>
-    <div class="caption">
-      <b>${hint}</b>
-      <p class="muted">${joinDetails(formatZonedTime(capturedAt), formatCoordinates(evidence))}</p>
-      <p class="muted hash">SHA-256 ${sha256}</p>
-    </div>`;
+function renderLongAnswer(field: FieldDef, value: FieldValue | undefined): Html {
+  return html`<p class="long-answer"><b>${field.label}</b></p>
+    <p class="notes">${String(value)}</p>`;
 }
 
-function isPortrait(evidence: Evidence): boolean {
-  const { width, height } = getPhotoSize(evidence);
-  return height > width;
-}
-
-function renderFigureRows(step: TemplateStep, data: ReportData): Html[] {
-  const figures = step.evidence.flatMap((slot) =>
-    getSlotEvidence(data.inspection.evidence, step.id, slot.id).map((evidence) => ({
-      isPortrait: isPortrait(evidence),
-      content: renderFigure(evidence, slot.hint, data),
-    })),
-  );
-
-  const rows: Html[] = [];
-  for (let index = 0; index < figures.length; index += 2) {
-    const [left, right] = figures.slice(index, index + 2);
-    const className = left?.isPortrait || right?.isPortrait ? "unbroken tall" : "unbroken";
-    rows.push(html`<div class="${className}">${renderPair(left?.content, right?.content)}</div>`);
+/** WebKit ignores `page-break-after: avoid`, so the heading shares a block with what follows it. */
+function paginateStep(heading: Html, rows: Html[], otherBlocks: Html[]): Html {
+  if (rows.length === 0) {
+    return html`<div class="unbroken">${heading} ${otherBlocks[0]}</div>
+      ${otherBlocks.slice(1)}`;
   }
-  return rows;
+  if (rows.length < 2 * MIN_ROWS_PER_PAGE) {
+    return html`<div class="unbroken">${heading} ${rows}</div>
+      ${otherBlocks}`;
+  }
+  return html`<div class="unbroken">${heading} ${rows.slice(0, MIN_ROWS_PER_PAGE)}</div>
+    ${rows.slice(MIN_ROWS_PER_PAGE, -MIN_ROWS_PER_PAGE)}
+    <div class="unbroken">${rows.slice(-MIN_ROWS_PER_PAGE)}</div>
+    ${otherBlocks}`;
 }
 
 export function renderSteps(data: ReportData): Html[] {
@@ -125,12 +77,12 @@ export function renderSteps(data: ReportData): Html[] {
   return data.inspection.template.steps.map((step, stepIndex) => {
     const values = getStepValues(data.inspection, step.id);
     const heading = renderHeading(`${stepIndex + 1} · ${step.title}`, renderStatus(step, data));
-    const [firstBlock, ...otherBlocks] = [
-      ...step.fields.map((field) => renderAnswer(field, values[field.id], measurements.get(field))),
-      ...renderFigureRows(step, data),
-    ];
-    // WebKit ignores `page-break-after: avoid`, so the heading shares a block with what follows it.
-    return html`<div class="unbroken">${heading} ${firstBlock}</div>
-      ${otherBlocks}`;
+    const rows = step.fields
+      .filter((field) => !isLongText(values[field.id]))
+      .map((field) => renderAnswer(field, values[field.id], measurements.get(field)));
+    const paragraphs = step.fields
+      .filter((field) => isLongText(values[field.id]))
+      .map((field) => renderLongAnswer(field, values[field.id]));
+    return paginateStep(heading, rows, [...paragraphs, ...renderFigureRows(step, data)]);
   });
 }

@@ -59,6 +59,8 @@ const BODY_RULES = `
   .answers .muted { font-size: 8.5pt; }
   .answers small { display: block; font-size: 8pt; font-weight: 600; }
 
+  .long-answer { padding-top: 7pt; page-break-after: avoid; }
+
   .pair td { width: 50%; padding: 9pt 5pt 0 0; vertical-align: top; }
   .pair td + td { padding: 9pt 0 0 5pt; }
 
@@ -74,9 +76,10 @@ const BODY_RULES = `
     color: ${COLORS.onHero}; background: ${COLORS.hero}; }
   .caption { padding-top: 4pt; font-size: 8.5pt; }
   .caption .muted { font-size: 7.5pt; }
-  .caption .hash { font-size: 5.5pt; word-break: break-all; }
+  .hash { display: inline-block; width: 32.5ch; vertical-align: top; word-break: break-all;
+    font-family: Menlo, monospace; }
 
-  .colophon { margin-top: 16pt; font-size: 8pt; }
+  .end-note { margin-top: 16pt; font-size: 8pt; }
 `;
 
 const FOOTER_DECLARATIONS = `margin-top: 8pt; padding-top: 5pt; vertical-align: top;

@@ -35,7 +35,7 @@ const PASSED_ICON = html`<svg viewBox="0 0 24 24">
 function renderTitle({ organization, images, inspection }: ReportData): Html {
   const { workOrder, template } = inspection;
   const logo = images.get(organization.logoPath ?? "");
-  const emblem = logo
+  const logoOrInitials = logo
     ? html`<img src="${logo}" alt="Logo" />`
     : html`<span class="initials">${getInitials(organization.name)}</span>`;
   const checklist = `${template.name}, version ${template.version}`;
@@ -47,7 +47,7 @@ function renderTitle({ organization, images, inspection }: ReportData): Html {
         <h1>Inspection report</h1>
         <p class="muted">Work order ${formatWorkOrderNumber(workOrder)} · ${checklist}</p>
       </td>
-      <td class="logo">${emblem}</td>
+      <td class="logo">${logoOrInitials}</td>
     </tr>
   </table>`;
 }
@@ -55,13 +55,13 @@ function renderTitle({ organization, images, inspection }: ReportData): Html {
 function renderOutcome({ inspection }: ReportData): Html {
   const { workOrder, template, stepResults } = inspection;
   const checks = getCheckResults(template.steps, stepResults);
-  const formatShare = (count: number): string =>
+  const formatCheckCount = (count: number): string =>
     count === 0 ? "" : ` · ${count} of ${formatCount(checks.length, "check")}`;
 
   if (!workOrder.failed) {
     return html`<div class="outcome">
       ${PASSED_ICON}
-      <h2>Passed${formatShare(checks.length)}</h2>
+      <h2>Passed${formatCheckCount(checks.length)}</h2>
       <p>${formatCount(template.steps.length, "step")} completed</p>
     </div>`;
   }
@@ -69,7 +69,7 @@ function renderOutcome({ inspection }: ReportData): Html {
   const failedChecks = checks.filter((check) => check.isFailed);
   return html`<div class="outcome failed">
     ${FAILED_ICON}
-    <h2>Failed${formatShare(failedChecks.length)}</h2>
+    <h2>Failed${formatCheckCount(failedChecks.length)}</h2>
     ${listFailureReasons(inspection).map((reason) => html`<p>${reason}</p>`)}
   </div>`;
 }
@@ -122,10 +122,16 @@ function renderRootCause({ rootCause, inspection }: ReportData): Html {
 }
 
 function renderMeasurements(data: ReportData): Html | null {
-  const rows = listMeasurements(data).map(
-    ({ field, value, range, passRange, previousValue }) =>
+  const measurements = listMeasurements(data);
+  const labels = measurements.map(({ field }) => field.label);
+  const isRepeated = (label: string): boolean =>
+    labels.indexOf(label) !== labels.lastIndexOf(label);
+  const rows = measurements.map(
+    ({ stepTitle, field, value, range, passRange, previousValue }) =>
       html`<tr>
-        <td>${field.label}</td>
+        <td>
+          ${field.label} ${isRepeated(field.label) && html`<p class="muted">${stepTitle}</p>`}
+        </td>
         ${renderValueCell(field, value, 1)}
         <td class="muted">${range ?? NO_VALUE}</td>
         <td class="muted">${passRange ?? NO_VALUE}</td>

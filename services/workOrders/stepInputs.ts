@@ -10,6 +10,7 @@ import {
 } from "@/services/database/editableRecords";
 import { saveTypedInputs, type TypedInput } from "@/services/database/results";
 import type { OrganizationContext } from "@/services/workspace";
+import { formatMeasurement } from "@/utils/formatNumber";
 
 import { getStep, type Inspection } from "./inspection";
 import { editWorkOrder, startIfOpen, type WorkOrderEdit } from "./workOrderEdit";
@@ -28,7 +29,7 @@ function getFieldInput(inspection: Inspection, stepId: string, field: FieldDef):
     const parsed = parseFieldInput(field, typed.text);
     if (typed.isRejected || (parsed.state === "valid" && parsed.value === value)) return typed.text;
   }
-  return typeof value === "number" ? String(value) : (value ?? "");
+  return typeof value === "number" ? formatMeasurement(value) : (value ?? "");
 }
 
 /** Returns what each control of the step should hold, with numbers as they were typed. */

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { CAUSE_CATEGORY_APPEARANCE } from "@/constants/labels";
 import { createAssignedOrder } from "@/test/support/assignedOrder";
@@ -7,7 +7,13 @@ import {
   completeInspection,
   completeSteps,
 } from "@/test/support/inspectionActions";
-import { findButton, findText, pressButton, waitUntil } from "@/test/support/pages/controls";
+import {
+  findButton,
+  findField,
+  findText,
+  pressButton,
+  waitUntil,
+} from "@/test/support/pages/controls";
 import { diagnosisScreen } from "@/test/support/pages/inspectionScreens";
 
 async function openDiagnosis() {
@@ -52,6 +58,18 @@ it("carries the cause to the review", async () => {
 
   await findText("Sign-off");
   expect(await findText(`${cause.code} ${cause.label}`)).toBeOnTheScreen();
+});
+
+it("leaves the order open after a double tap on Review and close", async () => {
+  const { cause } = await openDiagnosis();
+  await diagnosisScreen.searchCauses(cause.label);
+  await diagnosisScreen.chooseCause(cause.label);
+  await pressButton("Review and close");
+
+  const closeButton = await findField("Close order");
+  await act(async () => fireEvent.press(closeButton));
+
+  expect(screen.getByText("A closed order can no longer be changed.")).toBeOnTheScreen();
 });
 
 it("saves the notes by itself", async () => {

@@ -49,22 +49,6 @@ describe("a photo slot", () => {
     expect(screen.getByText("Still needed: 1 photo")).toBeOnTheScreen();
   });
 
-  it("keeps a photo that a full disk refused, and saves it on request", async () => {
-    const { device } = await openStepWithSlot("photo");
-    const stopIntercepting = device.interceptCalls(({ name, phase }) => {
-      if (name === "camera.capture" && phase === "after") device.disk.isFull = true;
-    });
-    await stepScreen.takePhoto();
-    await findText("The photo is not saved yet");
-    stopIntercepting();
-    device.disk.isFull = false;
-
-    await pressButton("Save again");
-
-    expect(await findButton("Photo 1, Saved locally")).toBeOnTheScreen();
-    expect(device.camera.captureCount).toBe(1);
-  });
-
   it("enables Next once the photo is saved on the phone", async () => {
     await openStepWithSlot("photo");
 
@@ -87,6 +71,37 @@ describe("a photo slot", () => {
 
     expect(await findField("Voltage")).toHaveDisplayValue("24");
     expect(await stepScreen.findThumbnail("Photo 1")).toBeOnTheScreen();
+  });
+});
+
+describe("a photo that a full disk refused", () => {
+  async function openUnsavedPrompt() {
+    const { device } = await openStepWithSlot("photo");
+    const stopIntercepting = device.interceptCalls(({ name, phase }) => {
+      if (name === "camera.capture" && phase === "after") device.disk.isFull = true;
+    });
+    await stepScreen.takePhoto();
+    await findText("The photo is not saved yet");
+    stopIntercepting();
+    device.disk.isFull = false;
+    return device;
+  }
+
+  it("is saved on request, with no second capture", async () => {
+    const device = await openUnsavedPrompt();
+
+    await pressButton("Save again");
+
+    expect(await findButton("Photo 1, Saved locally")).toBeOnTheScreen();
+    expect(device.camera.captureCount).toBe(1);
+  });
+
+  it("is not discarded by Android's back button", async () => {
+    await openUnsavedPrompt();
+
+    await act(async () => fireEvent(screen.getByText("Save again"), "requestClose"));
+
+    expect(screen.getByText("The photo is not saved yet")).toBeOnTheScreen();
   });
 });
 

@@ -58,7 +58,7 @@ describe("a number field", () => {
 
     await stepScreen.enterMeasurement("Voltage", text);
 
-    expect(screen.getByText("Enter a number, such as 12.5")).toBeOnTheScreen();
+    expect(screen.getByText("Enter a valid number")).toBeOnTheScreen();
     expect(stepScreen.getNextButton()).toBeDisabled();
   });
 
@@ -113,7 +113,7 @@ describe("a number field", () => {
     expect(screen.getByTestId("sparkline", { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
-  it("passes the focus to the next field that takes typing", async () => {
+  it("passes the focus to the next field with a text input", async () => {
     await openStepWith(VOLTAGE, PASS_CHECK, buildField({ id: "current", label: "Current" }));
     const focus = jest.mocked(TextInput.prototype.focus).mockClear();
 

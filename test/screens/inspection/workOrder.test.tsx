@@ -53,6 +53,17 @@ describe("the primary action", () => {
   });
 });
 
+it("tells a screen reader which steps are complete", async () => {
+  const { phone, woId } = await createAssignedOrder();
+  await completeSteps(phone, woId, { stepCount: 1 });
+
+  await workOrderScreen.open(phone, woId);
+
+  expect(await workOrderScreen.findStep("Isolate and lock out")).toHaveAccessibleName(
+    "Isolate and lock out, complete, 1 check · 1 photo",
+  );
+});
+
 describe("locked steps", () => {
   it("acceptance 2: does not open step 3 while step 2 is incomplete", async () => {
     const { phone, woId } = await createAssignedOrder();

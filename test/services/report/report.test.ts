@@ -6,7 +6,7 @@ import { updateEvidence } from "@/services/workOrders/evidenceCommands";
 import type { StepInputs } from "@/services/workOrders/stepInputs";
 import { saveDiagnosis } from "@/services/workOrders/workOrderCommands";
 import { createAssignedOrder } from "@/test/support/assignedOrder";
-import { buildSlot, buildStep } from "@/test/support/checklists";
+import { buildField, buildSlot, buildStep } from "@/test/support/checklists";
 import { completeInspection } from "@/test/support/inspectionActions";
 import type { Phone } from "@/test/support/phone";
 import { createScenario } from "@/test/support/scenario";
@@ -46,6 +46,17 @@ describe("the outcome", () => {
     expect(text).toContain("Pressure 9 bar out of tolerance 0 to 12 bar 7 to 8.5 bar");
   });
 
+  it("names six failed checks and counts the others", async () => {
+    const ids = [..."abcdefgh"];
+    const fields = ids.map((id) => buildField({ id, label: `Outlet ${id}`, passMax: 10 }));
+    const inputs = Object.fromEntries(ids.map((id) => [id, "11"]));
+    const { phone, woId } = await createCompleteOrder({ steps: [buildStep({ fields })], inputs });
+
+    const text = toText(await printReport(phone, woId));
+
+    expect(text).toContain("Outlet f — 11 and 2 more failed checks");
+  });
+
   it("says when only a manager's flag fails the order", async () => {
     const { phone, woId } = await createAssignedOrder({ flagged: true });
     await completeInspection(phone, woId);
@@ -54,6 +65,30 @@ describe("the outcome", () => {
       "Failed Flagged as failed by a manager",
     );
   });
+});
+
+it("names the step of a measurement whose label repeats", async () => {
+  const steps = ["Inlet", "Outlet"].map((title, order) =>
+    buildStep({ id: title, title, order, fields: [buildField()] }),
+  );
+  const { phone, woId } = await createCompleteOrder({ steps, inputs: { voltage: "24" } });
+
+  expect(toText(await printReport(phone, woId))).toMatch(/Voltage Inlet 24 .* Voltage Outlet 24/);
+});
+
+it("prints a long answer in full", async () => {
+  const remarks = "The seal weeps under load. ".repeat(300).trim();
+  const { phone, woId } = await createCompleteOrder({ inputs: { remarks } });
+
+  expect(toText(await printReport(phone, woId))).toContain(`Remarks ${remarks}`);
+});
+
+it("prints each answer of a step with many fields once, in order", async () => {
+  const labels = Array.from({ length: 8 }, (_, index) => `Check ${index}`);
+  const fields = labels.map((label, index) => buildField({ id: `f${index}`, label, type: "bool" }));
+  const { phone, woId } = await createCompleteOrder({ steps: [buildStep({ fields })] });
+
+  expect((await printReport(phone, woId)).match(/Check \d/g)).toEqual(labels);
 });
 
 it("shows the asset's previous reading", async () => {
