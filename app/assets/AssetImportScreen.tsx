@@ -24,8 +24,9 @@ export function AssetImportScreen({ navigation }: RootScreenProps<"AssetImport">
   const isApplied = result?.applied ?? false;
 
   function getMainAction(): ComponentProps<typeof Button> {
-    if (!document)
+    if (!document) {
       return { label: "Choose file", icon: "folder-open-outline", onPress: chooseFile };
+    }
     if (!result) return { label: "Check file", icon: "refresh", onPress: previewAgain };
     if (result.errorCount > 0) {
       return { label: "Choose corrected file", icon: "folder-open-outline", onPress: chooseFile };
@@ -47,7 +48,7 @@ export function AssetImportScreen({ navigation }: RootScreenProps<"AssetImport">
         </ActionBar>
       }
     >
-      {isOffline && !isApplied && (
+      {isOffline && !isApplied && errorMessage === null && (
         <Notice
           tone="primary"
           icon="cloud-offline-outline"

@@ -35,7 +35,11 @@ export function ForgotPasswordScreen({
         onBack={navigation.goBack}
       >
         <Button label="Enter the code" onPress={openCodeEntry} />
-        <Button label="Send it again" variant="secondary" onPress={() => setRecipient(null)} />
+        <Button
+          label="Resend or change email"
+          variant="secondary"
+          onPress={() => setRecipient(null)}
+        />
       </AuthLayout>
     );
   }

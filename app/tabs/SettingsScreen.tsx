@@ -34,12 +34,12 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
     <SignedInScreen title="Settings" onRefresh={userSession.syncNow}>
       <Card variant="hero">
         <Row gap={SPACING.md}>
-          <Avatar name={user.displayName} size={56} />
+          <Avatar name={user.displayName} size={44} />
           <View style={styles.profile}>
-            <Text variant="title" color="onHero">
+            <Text variant="title" color="onHero" numberOfLines={3}>
               {user.displayName}
             </Text>
-            <Text variant="footnote" color="onHeroMuted" numberOfLines={1} ellipsizeMode="middle">
+            <Text variant="footnote" color="onHeroMuted">
               {user.email}
             </Text>
           </View>

@@ -1,11 +1,22 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Card, IconButton, IconHolder, Logo, Text, useColors } from "@/components/ui";
+import {
+  Card,
+  FormScrollView,
+  IconButton,
+  IconHolder,
+  Logo,
+  Text,
+  useColors,
+} from "@/components/ui";
 import type { IconName } from "@/constants/labels";
 import { RADII, SIZES, SPACING, type Tone } from "@/constants/theme";
+
+/** Beyond this, the app's name no longer fits across a small phone. */
+const MAX_TITLE_FONT_SCALE = 1.7;
 
 interface AuthLayoutProps {
   title: string;
@@ -43,8 +54,7 @@ export function AuthLayout({
       <View style={[circleStyle, styles.topCircle]} />
       <View style={[circleStyle, styles.bottomCircle]} />
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
         >
           {onBack && (
@@ -58,18 +68,28 @@ export function AuthLayout({
           )}
           <View style={[styles.column, styles.heading]}>
             {icon ? <IconHolder icon={icon} tone={tone} size={64} isSolid /> : <Logo size={64} />}
-            <Text role="heading" variant={icon ? "heading" : "display"} align="center">
+            <Text
+              role="heading"
+              variant={icon ? "heading" : "display"}
+              align="center"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant={icon ? "label" : "footnote"} color="textMuted" align="center">
+              <Text
+                variant={icon ? "label" : "footnote"}
+                color="textMuted"
+                align="center"
+                style={styles.subtitle}
+              >
                 {subtitle}
               </Text>
             )}
           </View>
           {children && <Card style={[styles.column, styles.card]}>{children}</Card>}
           {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </View>
   );
@@ -85,6 +105,7 @@ const styles = StyleSheet.create({
   backButton: { position: "absolute", top: SPACING.xs, left: SPACING.xs, zIndex: 1 },
   column: { width: "100%", maxWidth: SIZES.dialogWidth, alignSelf: "center" },
   heading: { alignItems: "center", gap: SPACING.sm, marginBottom: 20 },
+  subtitle: { alignSelf: "stretch" },
   card: { gap: SPACING.md, paddingHorizontal: 20, paddingVertical: 20, borderRadius: 20 },
   footer: { marginTop: SPACING.sm },
 });

@@ -1,9 +1,10 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from "react";
-import { Modal, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Button, Row, Text, useColors } from "@/components/ui";
+import { Button, FullScreenModal, Row, Text, useColors } from "@/components/ui";
 import { RADII, SPACING } from "@/constants/theme";
 import { useRuntime } from "@/contexts/RuntimeContext";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 import { AuthLayout } from "./AuthLayout";
 
@@ -40,11 +41,13 @@ function RecoveryCodes({ codes, onDone }: RecoveryCodesProps): ReactElement {
   const colors = useColors();
   const { sharing } = useRuntime().device;
   const [isCopied, setIsCopied] = useState(false);
+  // Large text wraps each code, so a blank line separates them.
+  const separator = useIsLargeText() ? "\n\n" : "\n";
   const text = ["Torquemark recovery codes", ...codes].join("\n");
 
   return (
     // Android's back button does nothing here, so the codes cannot be closed by accident.
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => undefined}>
+    <FullScreenModal onRequestClose={() => undefined}>
       <AuthLayout
         icon="shield-checkmark"
         tone="success"
@@ -58,7 +61,7 @@ function RecoveryCodes({ codes, onDone }: RecoveryCodesProps): ReactElement {
           align="center"
           style={[styles.codes, { backgroundColor: colors.surfaceMuted }]}
         >
-          {codes.join("\n")}
+          {codes.join(separator)}
         </Text>
         <Row>
           <Button
@@ -78,7 +81,7 @@ function RecoveryCodes({ codes, onDone }: RecoveryCodesProps): ReactElement {
         </Row>
         <Button label="I have saved them" onPress={onDone} />
       </AuthLayout>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -5,6 +5,7 @@ import { Badge, Card, Icon, Row, Text } from "@/components/ui";
 import { ASSET_KIND_APPEARANCE } from "@/constants/labels";
 import { SPACING } from "@/constants/theme";
 import { getAssetTitle } from "@/domain/asset";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { Asset } from "@/services/api/types";
 import { joinDetails } from "@/utils/formatText";
 
@@ -17,19 +18,20 @@ interface AssetCardProps {
 
 export const AssetCard = memo(function AssetCard({ asset, onOpen }: AssetCardProps): ReactElement {
   const site = joinDetails(asset.location, asset.customerName);
+  const lineFactor = useIsLargeText() ? 2 : 1;
   return (
     <Card testID="asset-card" onPress={() => onOpen(asset.id)}>
       <Row gap={SPACING.md}>
         <AssetThumbnail asset={asset} size={56} />
         <View style={styles.texts}>
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={2 * lineFactor}>
             {getAssetTitle(asset)}
           </Text>
-          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+          <Text variant="footnote" color="textMuted" numberOfLines={lineFactor}>
             {joinDetails(`SN ${asset.serial}`, asset.name)}
           </Text>
           {site !== "" && (
-            <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            <Text variant="footnote" color="textMuted" numberOfLines={lineFactor}>
               {site}
             </Text>
           )}

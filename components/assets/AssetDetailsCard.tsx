@@ -6,9 +6,6 @@ import { SPACING } from "@/constants/theme";
 import { useLabelPrinting } from "@/hooks/assets/useLabelPrinting";
 import type { Asset } from "@/services/api/types";
 
-/** A longer value, such as a URL, gets the card's whole width. */
-const MAX_HALF_WIDTH_LENGTH = 32;
-
 export function AssetDetailsCard({ asset }: { asset: Asset }): ReactElement {
   const { isPrinting, printLabel } = useLabelPrinting();
   const details = [
@@ -27,11 +24,7 @@ export function AssetDetailsCard({ asset }: { asset: Asset }): ReactElement {
         {details.map(
           ({ label, value }) =>
             value !== null && (
-              <View
-                key={label}
-                accessible
-                style={[styles.cell, value.length > MAX_HALF_WIDTH_LENGTH && styles.wideCell]}
-              >
+              <View key={label} accessible style={styles.cell}>
                 <Text variant="footnote" color="textMuted">
                   {label}
                 </Text>
@@ -57,6 +50,6 @@ export function AssetDetailsCard({ asset }: { asset: Asset }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 0 },
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 10, paddingBottom: SPACING.md },
-  cell: { width: "50%", paddingRight: SPACING.sm },
-  wideCell: { width: "100%" },
+  // A value that is wider than a column gets a row of its own.
+  cell: { minWidth: "50%", maxWidth: "100%", paddingRight: SPACING.sm },
 });

@@ -63,7 +63,7 @@ function ImportChanges({ result }: ImportResultProps): ReactElement {
           message="Every phone gets these assets at its next sync."
         />
       )}
-      <Row>
+      <Row isWrapping>
         <StatTile label="New" value={formatNumber(createdCount)} valueColor="success" />
         <StatTile label="Updated" value={formatNumber(updatedCount)} valueColor="info" />
         <StatTile label="Unchanged" value={formatNumber(unchangedCount)} />

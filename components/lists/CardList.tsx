@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useRefreshControl } from "@/components/ui";
@@ -26,8 +27,12 @@ export function CardList<Item>({
   onRefresh,
   ...listProps
 }: CardListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
   return (
     <FlashList
+      ref={listRef}
       {...listProps}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { ActionBar, Button, Row, useIsKeyboardVisible } from "@/components/ui";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 interface ScanActionBarProps {
   onScan: () => void;
@@ -10,6 +11,7 @@ interface ScanActionBarProps {
 }
 
 export function ScanActionBar({ onScan, createAction }: ScanActionBarProps): ReactElement | null {
+  const buttonStyle = [styles.button, !useIsLargeText() && styles.equalWidth];
   // The bar would cover the results of a search.
   if (useIsKeyboardVisible()) return null;
 
@@ -21,14 +23,15 @@ export function ScanActionBar({ onScan, createAction }: ScanActionBarProps): Rea
           icon="qr-code-outline"
           variant={createAction ? "secondary" : "primary"}
           onPress={onScan}
-          style={styles.button}
+          style={buttonStyle}
         />
-        {createAction && <Button {...createAction} icon="add" style={styles.button} />}
+        {createAction && <Button {...createAction} icon="add" style={buttonStyle} />}
       </Row>
     </ActionBar>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignSelf: "stretch" },
+  button: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch" },
+  equalWidth: { flexBasis: 0 },
 });

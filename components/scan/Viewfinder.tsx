@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton, Text, useColors } from "@/components/ui";
-import { RADII, SPACING } from "@/constants/theme";
+import { MAX_HEADER_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useRuntime } from "@/contexts/RuntimeContext";
 
 /** A code counts as a new scan once it has been out of view for this long. */
@@ -45,7 +45,13 @@ export function Viewfinder({ onScan, onError }: ViewfinderProps): ReactElement {
         </View>
       </View>
       <View style={[styles.hint, { backgroundColor: colors.mediaScrim }]}>
-        <Text variant="footnote" weight="medium" color="onSolid" align="center">
+        <Text
+          variant="footnote"
+          weight="medium"
+          color="onSolid"
+          align="center"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           Point at a QR code or barcode
         </Text>
       </View>

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Badge, Icon, Text, Touchable, useColors } from "@/components/ui";
-import { SIZES, SPACING } from "@/constants/theme";
+import { Badge, Icon, Row, Text, Touchable, useColors } from "@/components/ui";
+import { MAX_HEADER_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useQueueSummary } from "@/hooks/useQueueSummary";
 
 import { describeSyncStatus } from "./describeSyncStatus";
@@ -16,7 +16,7 @@ export function SyncBanner(): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
   const summary = useQueueSummary();
-  if (!summary.isLoaded) return <View style={styles.banner} />;
+  if (!summary.isLoaded) return <View style={styles.placeholder} />;
 
   const { icon, tone, headline, detail } = describeSyncStatus(summary);
   const isQuiet = tone === "success";
@@ -28,16 +28,34 @@ export function SyncBanner(): ReactElement {
       aria-label={`${headline}, ${detail}. Open sync queue`}
       hitSlop={BANNER_HIT_SLOP}
       onPress={() => navigation.navigate("SyncQueue")}
-      style={[styles.banner, { backgroundColor: isQuiet ? colors.surface : activeColor }]}
+      style={[
+        styles.banner,
+        {
+          backgroundColor: isQuiet ? colors.surface : activeColor,
+          borderColor: isQuiet ? colors.border : activeColor,
+        },
+      ]}
     >
-      <Icon name={icon} size={18} color={isQuiet ? "success" : contentColor} />
-      <Text variant="label" color={contentColor} style={styles.bannerText}>
-        <Text variant="label" weight="bold" color={contentColor}>
-          {headline}
+      <Row style={styles.bannerRow}>
+        <Icon name={icon} size={18} color={isQuiet ? "success" : contentColor} />
+        <Text
+          variant="label"
+          color={contentColor}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.bannerText}
+        >
+          <Text
+            variant="label"
+            weight="bold"
+            color={contentColor}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
+            {headline}
+          </Text>
+          {` · ${detail}`}
         </Text>
-        {` · ${detail}`}
-      </Text>
-      <Icon name="chevron-forward" size={16} color={contentColor} />
+        <Icon name="chevron-forward" size={16} color={contentColor} />
+      </Row>
     </Touchable>
   );
 }
@@ -54,17 +72,24 @@ export function SyncChip(): ReactElement | null {
       onPress={() => navigation.navigate("SyncQueue")}
       style={styles.chip}
     >
-      <Badge label={chipLabel} icon={icon} tone={tone} />
+      <Badge label={chipLabel} icon={icon} tone={tone} maxFontScale={MAX_HEADER_FONT_SCALE} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  placeholder: { height: BANNER_HEIGHT },
   banner: {
+    // Above the content, which would otherwise take the taps inside the hit slop.
+    zIndex: 1,
+    borderBottomWidth: 1,
     minHeight: BANNER_HEIGHT,
-    flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.sm,
+    justifyContent: "center",
+  },
+  bannerRow: {
+    width: "100%",
+    maxWidth: SIZES.contentWidth,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/constants/labels";
-import { RADII, SOLID_TONES, SPACING, TONES, type Tone } from "@/constants/theme";
+import { MAX_FONT_SCALE, RADII, SOLID_TONES, SPACING, TONES, type Tone } from "@/constants/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -13,6 +13,7 @@ interface BadgeProps {
   tone?: Tone;
   icon?: IconName;
   isSolid?: boolean;
+  maxFontScale?: number;
 }
 
 export function Badge({
@@ -20,13 +21,20 @@ export function Badge({
   tone = "neutral",
   icon,
   isSolid = false,
+  maxFontScale = MAX_FONT_SCALE,
 }: BadgeProps): ReactElement {
   const colors = useColors();
   const { foreground, tint } = (isSolid ? SOLID_TONES : TONES)[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[tint] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="caption" weight="semibold" color={foreground} style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

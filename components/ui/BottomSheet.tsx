@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 import { Text } from "./Text";
+import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 
 export interface SheetProps {
   isVisible: boolean;
@@ -33,6 +35,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   if (!isVisible) return null;
 
   return (
@@ -42,7 +45,7 @@ export function BottomSheet({
       panelStyle={[
         styles.sheet,
         layout === "list" && styles.tallSheet,
-        { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+        { paddingBottom: Math.max(bottomInset, SPACING.lg) },
       ]}
     >
       <Row style={styles.header}>
@@ -54,12 +57,9 @@ export function BottomSheet({
       {layout === "list" ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={layout === "padded" && styles.padded}
-        >
+        <FormScrollView contentContainerStyle={layout === "padded" && styles.padded}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer && <View style={[styles.padded, styles.footer]}>{footer}</View>}
     </Overlay>

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 
 import type { IconName } from "@/constants/labels";
 import { RADII, SIZES, SPACING, type ColorName } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -48,6 +49,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { handlePress, isPending } = useGuardedPress(onPress);
+  // Large text needs the icon's width, but Apple and Google require their logos.
+  const isIconShown = !useIsLargeText() || icon?.startsWith("logo-");
   const isWorking = isBusy || isPending;
   const isTextOnly = PALETTES[variant].fill === "transparent";
   const disabledPalette = isTextOnly ? DISABLED_TEXT_PALETTE : DISABLED_PALETTE;
@@ -67,7 +70,7 @@ export function Button({
       ]}
     >
       {isWorking && <ActivityIndicator aria-hidden color={colors[palette.content]} />}
-      {!isWorking && icon && <Icon name={icon} color={palette.content} />}
+      {!isWorking && isIconShown && icon && <Icon name={icon} color={palette.content} />}
       <Text
         variant={isTextOnly ? "label" : "body"}
         weight={isTextOnly ? "semibold" : "bold"}

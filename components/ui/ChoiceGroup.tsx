@@ -50,7 +50,7 @@ export function ChoiceGroup<Value>({
         return (
           <View
             key={String(choice.value)}
-            style={[styles.cell, { width: `${100 / columnCount}%` }]}
+            style={[styles.cell, { minWidth: `${100 / columnCount}%` }]}
           >
             <Touchable
               role="radio"
@@ -67,7 +67,13 @@ export function ChoiceGroup<Value>({
               ]}
             >
               {choice.icon && <Icon name={choice.icon} color={contentColor} />}
-              <Text variant="label" weight="semibold" color={contentColor} style={styles.label}>
+              <Text
+                variant="label"
+                weight="semibold"
+                color={contentColor}
+                align={isGrid && choice.icon ? undefined : "center"}
+                style={styles.label}
+              >
                 {choice.label}
               </Text>
             </Touchable>
@@ -80,7 +86,8 @@ export function ChoiceGroup<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
-  cell: { padding: SPACING.xs },
+  // A label that is wider than its column moves the next choice to a new row.
+  cell: { flexGrow: 1, maxWidth: "100%", padding: SPACING.xs },
   choice: {
     flexGrow: 1,
     minHeight: SIZES.touchTarget,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
@@ -23,11 +23,12 @@ export function Field({
   labelDetail,
   hint,
   error,
+  ref,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldProps & { ref?: Ref<View>; children: ReactNode }): ReactElement {
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <Row isWrapping gap={SPACING.xs} style={styles.labelRow}>
         <Text variant="label" weight="semibold" style={styles.text}>
           {label}

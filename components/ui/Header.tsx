@@ -2,16 +2,13 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SPACING } from "@/constants/theme";
+import { MAX_HEADER_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 
 import { IconButton } from "./IconButton";
 import { Logo } from "./Logo";
 import { Row } from "./Row";
 import { Text } from "./Text";
 import { useColors } from "./useColors";
-
-/** The header never scrolls away, so its text grows less than the content's. */
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface HeaderProps {
   title: string;
@@ -44,7 +41,7 @@ export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactEl
           <Text
             role="heading"
             variant="title"
-            numberOfLines={1}
+            numberOfLines={subtitle ? 1 : 2}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
@@ -68,7 +65,13 @@ export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactEl
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 2 },
-  row: { minHeight: 58, padding: SPACING.xs },
+  row: {
+    width: "100%",
+    maxWidth: SIZES.contentWidth,
+    alignSelf: "center",
+    minHeight: 58,
+    padding: SPACING.xs,
+  },
   logo: { paddingLeft: SPACING.md, paddingRight: 10 },
   texts: { flex: 1, paddingRight: SPACING.sm },
 });

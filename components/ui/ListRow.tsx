@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { SIZES, SPACING, type ColorName } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 import { Card } from "./Card";
 import { Icon } from "./Icon";
@@ -44,6 +45,22 @@ export function ListRow({
   const hasChevron = onPress !== undefined && trailing === undefined && !isOption && !isDisabled;
   const rowStyle = [styles.row, isHighlighted && { backgroundColor: colors.primaryTint }];
 
+  // Beside large text, it would leave the title too narrow.
+  const isLargeText = useIsLargeText();
+  const trailingContent =
+    typeof trailing === "string" ? (
+      <Text
+        variant="footnote"
+        color="textMuted"
+        align="right"
+        style={!isLargeText && styles.trailingText}
+      >
+        {trailing}
+      </Text>
+    ) : (
+      trailing
+    );
+
   const content = (
     <>
       {isOption && (
@@ -66,14 +83,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && <View style={styles.stackedTrailing}>{trailingContent}</View>}
       </View>
-      {typeof trailing === "string" ? (
-        <Text variant="footnote" color="textMuted" align="right" style={styles.trailingText}>
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      {!isLargeText && trailingContent}
       {isPending && <ActivityIndicator aria-hidden color={colors.textMuted} />}
       {hasChevron && !isPending && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
@@ -126,6 +138,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   trailingText: { maxWidth: "45%" },
+  stackedTrailing: { alignItems: "flex-start" },
   divider: { height: 1 },
   group: { gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
 });

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from "react";
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   type StyleProp,
@@ -12,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/constants/theme";
 
+import { FullScreenModal } from "./FullScreenModal";
 import { useColors } from "./useColors";
 import { useEntranceProgress } from "./useMotion";
 
@@ -31,7 +31,7 @@ export function Overlay({ placement, onClose, panelStyle, children }: OverlayPro
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.xxl, 0] });
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <FullScreenModal transparent onRequestClose={onClose}>
       <Animated.View style={[styles.fill, { backgroundColor: colors.scrim, opacity: progress }]}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -56,7 +56,7 @@ export function Overlay({ placement, onClose, panelStyle, children }: OverlayPro
           </Animated.View>
         </KeyboardAvoidingView>
       </Animated.View>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

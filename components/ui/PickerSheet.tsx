@@ -27,6 +27,7 @@ interface PickerSheetProps<Value> extends SheetProps {
   /** Pass it when the caller searches, in the database for example. `options` are then not filtered. */
   search?: { text: string; onChangeText: (text: string) => void };
   onEndReached?: () => void;
+  isLoading?: boolean;
   /** Shown when there are no options at all. */
   emptyMessage?: string;
 }
@@ -51,6 +52,7 @@ export function PickerSheet<Value>({
   searchPlaceholder = "Search",
   search,
   onEndReached,
+  isLoading = false,
   emptyMessage = "There is nothing to choose from yet.",
 }: PickerSheetProps<Value>): ReactElement {
   const [localSearchText, setLocalSearchText] = useState("");
@@ -107,9 +109,10 @@ export function PickerSheet<Value>({
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={isLoading ? null : emptyState}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
       />
     </BottomSheet>
   );

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZES, SPACING } from "@/constants/theme";
 
+import { FormScrollView } from "./FormScrollView";
 import { useBottomInset } from "./useBottomInset";
 import { useColors } from "./useColors";
 import { useRefreshControl } from "./useRefreshControl";
@@ -16,7 +17,6 @@ export interface ScreenProps {
   isScrollable?: boolean;
   /** Turns on pull to refresh, on a scrollable screen. */
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -26,7 +26,6 @@ export function Screen({
   footer,
   isScrollable = true,
   onRefresh,
-  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const colors = useColors();
@@ -50,9 +49,7 @@ export function Screen({
     >
       {header}
       {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.column,
@@ -61,7 +58,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, styles.column, { paddingBottom: contentInset }]}>
           {children}

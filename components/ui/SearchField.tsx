@@ -3,30 +3,47 @@ import { StyleSheet, TextInput, View } from "react-native";
 
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TEXT_STYLES } from "@/constants/theme";
 import { LIMITS } from "@/domain/limits";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { useColors } from "./useColors";
 
 interface SearchFieldProps {
-  /** Also the label that screen readers speak. */
   placeholder: string;
+  /** Read by screen readers. Defaults to `placeholder`. */
+  label?: string;
+  /** Takes the free width of a `Row`. */
+  isFlexible?: boolean;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  placeholder,
+  label = placeholder,
+  isFlexible = false,
+  value,
+  onChangeText,
+}: SearchFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   const borderColor = isFocused ? colors.primary : colors.border;
 
   return (
-    <View style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>
+    <View
+      style={[
+        styles.frame,
+        isFlexible && styles.flexible,
+        { backgroundColor: colors.surface, borderColor },
+      ]}
+    >
       <Icon name="search-outline" size={18} color="textMuted" />
       <TextInput
         role="searchbox"
-        aria-label={placeholder}
-        placeholder={placeholder}
+        aria-label={label}
+        placeholder={isLargeText ? "Search" : placeholder}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         value={value}
@@ -62,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     borderWidth: 1,
   },
+  flexible: { flex: 1 },
   input: {
     flex: 1,
     minWidth: 0,

@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/constants/labels";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 
 import { Field, type FieldProps } from "./Field";
 import { Icon } from "./Icon";
+import { INPUT_FRAME_STYLE } from "./inputFrameStyle";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useColors } from "./useColors";
@@ -37,6 +38,7 @@ export function SelectField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}, ${value ?? placeholder}`}
+        accessibilityHint={valueDetail}
         disabled={isDisabled}
         onPress={() => {
           Keyboard.dismiss();
@@ -60,15 +62,6 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    minHeight: SIZES.input,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-  },
+  frame: { ...INPUT_FRAME_STYLE, paddingVertical: SPACING.sm },
   texts: { flex: 1 },
 });

@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { RADII, SPACING, type ColorName } from "@/constants/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useColors } from "./useColors";
+
+/** Four fit across a small phone at the default font size. */
+const MIN_TILE_WIDTH = 68;
 
 interface StatTileProps {
   value: string;
@@ -16,7 +19,7 @@ interface StatTileProps {
   isSelected?: boolean;
 }
 
-/** A figure over its label. Tiles in a `Row` share its width. */
+/** A figure over its label. Tiles share the width of a `Row`, which should wrap for large text. */
 export function StatTile({
   value,
   label,
@@ -25,10 +28,12 @@ export function StatTile({
   isSelected = false,
 }: StatTileProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const tileProps = {
     "aria-label": `${label}, ${value}`,
     style: [
       styles.tile,
+      { flexBasis: MIN_TILE_WIDTH * fontScale },
       isSelected
         ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }
         : { backgroundColor: colors.surface, borderColor: colors.border },
@@ -64,7 +69,8 @@ export function StatTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignSelf: "stretch",
     alignItems: "center",
     justifyContent: "center",

@@ -1,12 +1,14 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import type { IconName } from "@/constants/labels";
-import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TEXT_STYLES } from "@/constants/theme";
+import { MAX_FONT_SCALE, SPACING, TEXT_STYLES } from "@/constants/theme";
 
 import { Field, type FieldProps } from "./Field";
+import { useFocusTracker } from "./FormScrollView";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { INPUT_FRAME_STYLE } from "./inputFrameStyle";
 import { useColors } from "./useColors";
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
@@ -34,6 +36,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const focusTracker = useFocusTracker();
+  const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : colors.borderStrong;
@@ -41,10 +45,10 @@ export function TextField({
   const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
 
   return (
-    <Field label={label} labelDetail={labelDetail} hint={hint} error={error}>
+    <Field ref={fieldRef} label={label} labelDetail={labelDetail} hint={hint} error={error}>
       <View
         style={[
-          styles.frame,
+          INPUT_FRAME_STYLE,
           {
             backgroundColor: isFocused || error ? colors.surface : colors.surfaceMuted,
             borderColor: error ? colors.danger : restingBorderColor,
@@ -55,6 +59,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
@@ -66,10 +71,12 @@ export function TextField({
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
+            focusTracker?.trackField(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            focusTracker?.untrackField(fieldRef.current);
             onBlur?.(event);
           }}
           style={[
@@ -96,15 +103,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    minHeight: SIZES.input,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    paddingHorizontal: 14,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-  },
   input: {
     flex: 1,
     minWidth: 0,
@@ -115,6 +113,12 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 92, paddingVertical: SPACING.md, textAlignVertical: "top" },
+  // Longer text scrolls inside the input, which keeps the caret in view.
+  multiline: {
+    minHeight: 92,
+    maxHeight: 200,
+    paddingVertical: SPACING.md,
+    textAlignVertical: "top",
+  },
   revealButton: { marginRight: -SPACING.md },
 });

@@ -10,7 +10,8 @@ import { Animated, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { IconName } from "@/constants/labels";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { RADII, SIZES, SPACING, TONES } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 import { IconButton } from "./IconButton";
 import { IconHolder } from "./IconHolder";
@@ -78,6 +79,8 @@ function Toast({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
+  const { foreground, tint } = TONES[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
 
   return (
@@ -87,14 +90,14 @@ function Toast({
         {
           top: insets.top + HEADER_CLEARANCE,
           opacity: progress,
-          backgroundColor: colors.hero,
-          borderColor: colors.heroTrack,
+          backgroundColor: colors[tint],
+          borderColor: colors[foreground],
           boxShadow: `0 4px 16px ${colors.scrim}`,
         },
       ]}
     >
-      <IconHolder icon={TOAST_ICONS[tone]} tone={tone} size={28} isSolid />
-      <Text role="alert" variant="label" weight="medium" color="onHero" style={styles.message}>
+      {!isLargeText && <IconHolder icon={TOAST_ICONS[tone]} tone={tone} size={28} isSolid />}
+      <Text role="alert" variant="label" weight="medium" style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -105,12 +108,12 @@ function Toast({
           }}
           style={styles.action}
         >
-          <Text variant="label" weight="bold" color="primary">
+          <Text variant="label" weight="bold" color={foreground}>
             {action.label}
           </Text>
         </Touchable>
       )}
-      <IconButton icon="close" label="Dismiss" size={20} color="onHeroMuted" onPress={onDismiss} />
+      <IconButton icon="close" label="Dismiss" size={20} color="textMuted" onPress={onDismiss} />
     </Animated.View>
   );
 }
