@@ -3,19 +3,20 @@ import { useCallback, type ReactElement } from "react";
 import type { TabScreenProps } from "@/app/navigation/routes";
 import { CardList } from "@/components/lists/CardList";
 import { DownloadPlaceholder, DownloadProgress } from "@/components/lists/FirstDownload";
-import { ManagerFilters } from "@/components/panel/ManagerFilters";
 import { PanelEmptyState } from "@/components/panel/PanelEmptyState";
 import { PanelTabs } from "@/components/panel/PanelTabs";
+import { PanelToolbar } from "@/components/panel/PanelToolbar";
 import { WorkOrderCard } from "@/components/panel/WorkOrderCard";
 import { ScanActionBar } from "@/components/scan/ScanActionBar";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
-import { ErrorState, FilterChip, FilterChipRow, SearchField, SkeletonList } from "@/components/ui";
+import { ErrorState, SkeletonList } from "@/components/ui";
 import { canManage } from "@/domain/permissions";
 import { usePanel } from "@/hooks/panel/usePanel";
 import { useDownloadState } from "@/hooks/useDownloadState";
 import { useNow } from "@/hooks/useNow";
 import { useWorkspace } from "@/hooks/useSession";
 import { EMPTY_PANEL_FILTER } from "@/services/panel/panelFilter";
+import type { PanelTab } from "@/services/panel/panelQueries";
 
 export function PanelScreen({ navigation }: TabScreenProps<"Panel">): ReactElement {
   const { actor } = useWorkspace();
@@ -31,11 +32,13 @@ export function PanelScreen({ navigation }: TabScreenProps<"Panel">): ReactEleme
   );
   const createAction = { label: "New order", onPress: () => navigation.navigate("NewWorkOrder") };
 
+  function isTabDownloaded(tab: PanelTab): boolean {
+    return tab === "completed" ? download.isComplete : download.isActiveWorkLoaded;
+  }
+
   function renderEmptyState(): ReactElement {
-    const isTabDownloaded =
-      view.tab === "completed" ? download.isComplete : download.isActiveWorkLoaded;
     if (list.query.isError) return <ErrorState onRetry={list.query.refetch} />;
-    if (!isTabDownloaded) return <DownloadPlaceholder download={download} />;
+    if (!isTabDownloaded(view.tab)) return <DownloadPlaceholder download={download} />;
     if (!counts || counts[view.tab] > 0) return <SkeletonList />;
     return (
       <PanelEmptyState
@@ -51,27 +54,17 @@ export function PanelScreen({ navigation }: TabScreenProps<"Panel">): ReactEleme
   const header = (
     <>
       <PanelTabs
-        counts={download.isActiveWorkLoaded ? counts : undefined}
+        getCount={(tab) => (isTabDownloaded(tab) ? counts?.[tab] : undefined)}
         selectedTab={view.tab}
         onSelect={selectTab}
       />
       {isSearchShown && (
-        <>
-          <SearchField
-            placeholder="Search number, asset or serial"
-            value={view.filter.searchText}
-            onChangeText={(searchText) => changeFilter({ searchText })}
-          />
-          <FilterChipRow>
-            <FilterChip
-              label="Newest first"
-              icon="swap-vertical"
-              isSelected={view.isNewestFirst}
-              onPress={toggleSort}
-            />
-            {isManager && <ManagerFilters filter={view.filter} onChange={changeFilter} />}
-          </FilterChipRow>
-        </>
+        <PanelToolbar
+          view={view}
+          isManager={isManager}
+          onChangeFilter={changeFilter}
+          onToggleSort={toggleSort}
+        />
       )}
       <DownloadProgress download={download} />
     </>

@@ -39,6 +39,7 @@ test("a manager's Panel", async ({ app, page, capture }) => {
   await capture("no-results");
 
   await pressButton(page, "Show all orders");
+  await pressButton(page, "Sort and filter");
   await pressButton(page, "Overdue");
   await pressButton(page, "Assignee");
   await capture("assignee-filter");
@@ -55,6 +56,9 @@ test("a technician's Panel, with long text", async ({ app, page, api, capture })
   await app.signIn("technician");
   await waitForDownload(page);
   await capture("technician");
+
+  await pressButton(page, "Sort");
+  await capture("technician-sort");
 });
 
 test("the first download", async ({ app, page, api, capture }) => {

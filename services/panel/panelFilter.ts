@@ -25,8 +25,18 @@ export const EMPTY_PANEL_FILTER: PanelFilter = {
   isOverdueOnly: false,
 };
 
-export function isFilterEmpty({ searchText, ...criteria }: PanelFilter): boolean {
-  return searchText.trim() === "" && !Object.values(criteria).some(Boolean);
+/** Counts the filters that are on, apart from the search. */
+export function countCriteria({
+  assigneeUid,
+  groupId,
+  priority,
+  isOverdueOnly,
+}: PanelFilter): number {
+  return [assigneeUid, groupId, priority, isOverdueOnly].filter(Boolean).length;
+}
+
+export function isFilterEmpty(filter: PanelFilter): boolean {
+  return filter.searchText.trim() === "" && countCriteria(filter) === 0;
 }
 
 /** A technician's phone holds everyone's completed orders, but only as the history of assets. */

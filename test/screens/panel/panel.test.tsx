@@ -131,6 +131,25 @@ describe("roles", () => {
 
     await panelScreen.waitForCards("Second Technician");
   });
+
+  it("counts the filters that are on, since their chips can be hidden", async () => {
+    await openPanel(scenario.team.manager);
+
+    await panelScreen.filterBy("Priority", "High");
+
+    expect(await findButton("Sort and filter, 1 on")).toBeOnTheScreen();
+  });
+
+  it("lets a technician sort by the newest order", async () => {
+    await createOrderFor("Urgent pump", { priority: "emergency" });
+    await createOrderFor("New chiller");
+    await openPanel();
+
+    await pressButton("Sort");
+    await pressButton("Newest first");
+
+    await panelScreen.waitForCards("New chiller", "Urgent pump");
+  });
 });
 
 describe("first download", () => {

@@ -30,6 +30,7 @@ export const panelScreen = {
   search: (text: string) => fillField("Search number, asset or serial", text),
 
   async filterBy(chipLabel: string, optionLabel: string) {
+    await pressButton("Sort and filter");
     await pressButton(chipLabel);
     await chooseOption(optionLabel);
   },
