@@ -9,23 +9,28 @@ import { ActionBar, Button, Card, useDiscardGuard, useToast } from "@/components
 import { useAssetForm } from "@/hooks/assets/useAssetForm";
 import { useAsset } from "@/hooks/assets/useAssets";
 import type { Asset } from "@/services/api/types";
+import type { AssetDraft } from "@/services/assets/captureAssetPhoto";
 
 type ScreenProps = RootScreenProps<"AssetForm">;
 
 export function AssetFormScreen({ navigation, route }: ScreenProps): ReactElement {
-  const { assetId, ...prefilledValues } = route.params ?? {};
+  const { assetId, draft, ...prefilledValues } = route.params ?? {};
   const assetQuery = useAsset(assetId);
   const asset = assetId === undefined ? prefilledValues : assetQuery.data;
   if (!asset) return <AssetUnavailable query={assetQuery} />;
-  return <AssetForm navigation={navigation} asset={asset} />;
+  return <AssetForm navigation={navigation} asset={asset} draft={draft} />;
 }
 
 interface AssetFormProps extends Pick<ScreenProps, "navigation"> {
   asset: Partial<Asset>;
+  draft: AssetDraft | undefined;
 }
 
-function AssetForm({ navigation, asset }: AssetFormProps): ReactElement {
-  const { form, photo, setPhoto, hasChanges, duplicate, save } = useAssetForm(asset);
+function AssetForm({ navigation, asset, draft }: AssetFormProps): ReactElement {
+  const { form, photo, takePhoto, removePhoto, hasChanges, duplicate, save } = useAssetForm(
+    asset,
+    draft,
+  );
   const { discardDialog, allowLeaving } = useDiscardGuard(hasChanges);
   const showToast = useToast();
   const isNew = asset.id === undefined;
@@ -55,7 +60,12 @@ function AssetForm({ navigation, asset }: AssetFormProps): ReactElement {
         onOpenAsset={(assetId) => navigation.push("AssetDetail", { assetId })}
       />
       <Card>
-        <AssetPhotoField storedPath={asset.photoPath ?? null} photo={photo} onChange={setPhoto} />
+        <AssetPhotoField
+          storedPath={asset.photoPath ?? null}
+          photo={photo}
+          onTake={takePhoto}
+          onRemove={removePhoto}
+        />
       </Card>
       {discardDialog}
     </SignedInScreen>

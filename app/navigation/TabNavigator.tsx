@@ -7,6 +7,7 @@ import { PanelScreen } from "@/app/tabs/PanelScreen";
 import { SettingsScreen } from "@/app/tabs/SettingsScreen";
 import { SyncQueueScreen } from "@/app/tabs/SyncQueueScreen";
 import { canManage } from "@/domain/permissions";
+import { useAssetDraftRecovery } from "@/hooks/assets/useAssetDraftRecovery";
 import { useAssignmentNotice } from "@/hooks/dispatch/useAssignmentNotice";
 import { useCaptureRecoveryNotice } from "@/hooks/useCaptureRecoveryNotice";
 import { useWorkspace } from "@/hooks/useSession";
@@ -18,6 +19,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   useCaptureRecoveryNotice();
+  useAssetDraftRecovery();
   useAssignmentNotice();
   const isManager = canManage(useWorkspace().actor.role);
 

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { SignerRole } from "@/domain/drawing";
+import type { AssetDraft } from "@/services/assets/captureAssetPhoto";
 import type { InsightFilter, PeriodDayCount } from "@/services/insights/insightConditions";
 
 export type TabParamList = {
@@ -45,7 +46,8 @@ export type RootStackParamList = {
   // Assets and dispatch
   AssetDetail: { assetId: string };
   /** Edits the asset `assetId`, or registers one with the other values filled in. */
-  AssetForm: { assetId?: string; serial?: string; qrValue?: string } | undefined;
+  AssetForm:
+    { assetId?: string; serial?: string; qrValue?: string; draft?: AssetDraft } | undefined;
   AssetImport: undefined;
   Scan: undefined;
   NewWorkOrder: { assetId?: string } | undefined;

@@ -5,8 +5,6 @@ import { CameraDeniedNotice } from "@/components/scan/CameraDeniedNotice";
 import { Button, Field, Row } from "@/components/ui";
 import type { PhotoChange } from "@/hooks/assets/useAssetForm";
 import { useCameraPermission } from "@/hooks/useCameraPermission";
-import { useWorkspace } from "@/hooks/useSession";
-import { captureAssetPhoto } from "@/services/assets/captureAssetPhoto";
 import { getErrorMessage } from "@/services/userError";
 
 import { AssetPhoto } from "./AssetPhoto";
@@ -14,15 +12,16 @@ import { AssetPhoto } from "./AssetPhoto";
 interface AssetPhotoFieldProps {
   storedPath: string | null;
   photo: PhotoChange;
-  onChange: (photo: PhotoChange) => void;
+  onTake: () => Promise<void>;
+  onRemove: () => void;
 }
 
 export function AssetPhotoField({
   storedPath,
   photo,
-  onChange,
+  onTake,
+  onRemove,
 }: AssetPhotoFieldProps): ReactElement {
-  const workspace = useWorkspace();
   const permission = useCameraPermission();
   const [wasCameraRefused, setWasCameraRefused] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -33,8 +32,7 @@ export function AssetPhotoField({
     setErrorMessage(null);
     try {
       if (!(await permission.request())) return setWasCameraRefused(true);
-      const file = await captureAssetPhoto(workspace);
-      if (file) onChange(file);
+      await onTake();
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }
@@ -60,7 +58,7 @@ export function AssetPhotoField({
             aria-label="Remove photo"
             icon="trash-outline"
             variant="secondary"
-            onPress={() => onChange(null)}
+            onPress={onRemove}
             style={styles.button}
           />
         )}

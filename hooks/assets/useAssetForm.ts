@@ -8,6 +8,7 @@ import { useWorkspace } from "@/hooks/useSession";
 import type { Asset } from "@/services/api/types";
 import { DuplicateAssetError, saveAsset } from "@/services/assets/assetCommands";
 import { assetFormSchema, type AssetFormValues } from "@/services/assets/assetFormSchema";
+import { captureAssetPhoto, type AssetDraft } from "@/services/assets/captureAssetPhoto";
 import type { PreparedFile } from "@/services/media/mediaFiles";
 
 /** A new photo, null for a removed one, or undefined while the stored one is kept. */
@@ -16,7 +17,9 @@ export type PhotoChange = PreparedFile | null | undefined;
 export interface AssetFormState {
   form: UseFormReturn<AssetFormValues>;
   photo: PhotoChange;
-  setPhoto(photo: PhotoChange): void;
+  /** Opens the camera, whose permission the caller has obtained. */
+  takePhoto(): Promise<void>;
+  removePhoto(): void;
   hasChanges: boolean;
   /** Set while a field shows that another asset has its value. */
   duplicate: DuplicateAssetError | null;
@@ -37,20 +40,31 @@ function getFormValues(asset: Partial<Asset>): AssetFormValues {
   };
 }
 
-/** `asset` is the stored asset to edit, or the known values of a new one. */
-export function useAssetForm(asset: Partial<Asset>): AssetFormState {
+/** `asset` is the stored asset to edit, or the known values of a new one. `draft` replaces both. */
+export function useAssetForm(asset: Partial<Asset>, draft?: AssetDraft): AssetFormState {
   const workspace = useWorkspace();
   const showError = useErrorToast();
-  const [photo, setPhoto] = useState<PhotoChange>();
-  const [initialFields] = useState(() => getFormValues(asset));
+  const [photo, setPhoto] = useState(draft?.photo);
+  const [initialFields] = useState(() => draft?.initialFields ?? getFormValues(asset));
   const form = useForm<AssetFormValues>({
     resolver: zodResolver(assetFormSchema),
-    defaultValues: initialFields,
+    defaultValues: draft?.fields ?? initialFields,
   });
   const command = useLocalCommand((fields: AssetFormValues) =>
     saveAsset(workspace, { assetId: asset.id, fields, initialFields, photo }),
   );
   const { isDirty, errors } = form.formState;
+
+  async function takePhoto(): Promise<void> {
+    const fields = form.getValues();
+    const file = await captureAssetPhoto(workspace, {
+      assetId: asset.id,
+      fields,
+      initialFields,
+      photo,
+    });
+    if (file) setPhoto(file);
+  }
 
   async function save(): Promise<string | null> {
     let assetId: string | null = null;
@@ -73,8 +87,9 @@ export function useAssetForm(asset: Partial<Asset>): AssetFormState {
   return {
     form,
     photo,
-    setPhoto,
-    hasChanges: isDirty || photo !== undefined,
+    takePhoto,
+    removePhoto: () => setPhoto(null),
+    hasChanges: isDirty || photo !== undefined || draft !== undefined,
     duplicate: duplicate && errors[duplicate.field]?.type === "duplicate" ? duplicate : null,
     save,
   };
