@@ -13,6 +13,7 @@ import type { Runtime } from "@/services/runtime";
 
 import { ErrorBoundary } from "./ErrorBoundary";
 import { RootNavigator } from "./navigation/RootNavigator";
+import { useIncomingLink } from "./navigation/useIncomingLink";
 import { useAppFonts } from "./useAppFonts";
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,6 +21,8 @@ void SplashScreen.preventAutoHideAsync();
 export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
   const areFontsReady = useAppFonts();
   const isSessionReady = useStore(runtime.sessionStore, ({ status }) => status !== "loading");
+  // Above the error boundary, so that reopening after a crash does not follow the launch link again.
+  const link = useIncomingLink();
   const isReady = areFontsReady && isSessionReady;
 
   useEffect(() => runtime.start(), [runtime]);
@@ -38,7 +41,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
           <ToastProvider>
             <RecoveryCodesProvider>
               <ErrorBoundary>
-                <RootNavigator />
+                <RootNavigator link={link} />
               </ErrorBoundary>
             </RecoveryCodesProvider>
           </ToastProvider>

@@ -18,7 +18,7 @@ import type { SignedInState } from "@/stores/sessionStore";
 import { LinkOpener } from "./LinkOpener";
 import type { RootStackParamList } from "./routes";
 import { Stack } from "./stack";
-import { useIncomingLink, type IncomingLink } from "./useIncomingLink";
+import type { IncomingLink } from "./useIncomingLink";
 import { useNavigationTheme } from "./useNavigationTheme";
 import { workspaceScreens } from "./workspaceScreens";
 
@@ -43,9 +43,8 @@ function getStage(account: SignedInState | null): Stage {
   return isEnrollmentRequired(account) ? "enrollmentRequired" : "workspace";
 }
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ link }: { link: IncomingLink }): ReactElement {
   const session = useSessionState();
-  const link = useIncomingLink();
   if (session.status === "unavailable") return <UnavailableScreen message={session.errorMessage} />;
 
   const account = session.status === "signedIn" ? session : null;
