@@ -47,6 +47,7 @@ function AssetSearchSheet({ asset, onSelect, onClose }: AssetSheetProps): ReactE
       options={options}
       selectedValue={asset?.id}
       onSelect={onSelect}
+      isLoading={query.isPending}
       onEndReached={loadMore}
       onClose={onClose}
     />

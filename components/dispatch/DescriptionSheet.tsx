@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
 
-import { BottomSheet, Button, Dialog, TextField } from "@/components/ui";
+import { BottomSheet, Button, Notice, TextField } from "@/components/ui";
 import { LIMITS } from "@/domain/limits";
 import { getErrorMessage } from "@/services/userError";
 
@@ -24,12 +25,41 @@ export function DescriptionSheet({
     return onSave(text.trim()).then(onClose, (error) => setErrorMessage(getErrorMessage(error)));
   }
 
+  // Not a dialog: when a modal and one nested in it unmount together, iOS can leave the outer one open.
+  const discardPrompt = (
+    <>
+      <Notice
+        tone="danger"
+        title="Discard your changes?"
+        message="The new description has not been saved."
+      />
+      <Button label="Discard" variant="danger" onPress={onClose} />
+      <Button
+        label="Keep editing"
+        variant="secondary"
+        onPress={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+
+  function requestClose(): void {
+    if (text === description) return onClose();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(true);
+  }
+
   return (
     <BottomSheet
       isVisible
       title="Edit description"
-      footer={<Button label="Save description" onPress={saveDescription} />}
-      onClose={text === description ? onClose : () => setIsConfirmingDiscard(true)}
+      footer={
+        isConfirmingDiscard ? (
+          discardPrompt
+        ) : (
+          <Button label="Save description" onPress={saveDescription} />
+        )
+      }
+      onClose={requestClose}
     >
       <TextField
         label="Description"
@@ -39,15 +69,6 @@ export function DescriptionSheet({
         value={text}
         onChangeText={setText}
         error={errorMessage}
-      />
-      <Dialog
-        isVisible={isConfirmingDiscard}
-        icon="create-outline"
-        title="Discard your changes?"
-        message="The new description has not been saved."
-        actions={[{ label: "Discard", variant: "danger", onPress: onClose }]}
-        closeLabel="Keep editing"
-        onClose={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );

@@ -56,7 +56,11 @@ test("a manager's actions", async ({ app, page, capture }) => {
   await expect(page.getByRole("button", { name: "Save description" })).toBeVisible();
   await capture("description");
 
+  await page.getByRole("dialog").getByRole("textbox").fill("Bring a ladder.");
   await pressButton(page, "Close");
+  await capture("description-discard");
+
+  await pressButton(page, "Discard");
   await pressButton(page, "Manage work order");
   await page.getByRole("dialog").getByRole("button", { name: "Create follow-up" }).click();
   await expect(page.getByText(/^Follow-up of #1073/)).toBeVisible();

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
 import type { WorkOrderWrite } from "@/services/api/types";
 import { fillField, findText, pressButton, waitUntil } from "@/test/support/pages/controls";
@@ -99,6 +100,16 @@ describe("description", () => {
     await pressButton("Close");
 
     expect(await findText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  it("asks inside the sheet, since iOS cannot dismiss two modals at once", async () => {
+    await openOrderOffline();
+
+    await workOrderMenu.choose("Edit description");
+    await fillField("Description", "Bring a ladder");
+    await pressButton("Close");
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
 });
 
