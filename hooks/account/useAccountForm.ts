@@ -25,6 +25,8 @@ export interface AccountForm<Values extends FieldValues> {
   getValues: () => Values;
   submit: () => Promise<void>;
   isSubmitting: boolean;
+  /** The last submit was valid, and the server accepted it. */
+  isAccepted: boolean;
   isDirty: boolean;
   /** The last failure that belongs to no single field. */
   errorMessage: string | undefined;
@@ -42,7 +44,7 @@ export function useAccountForm<Values extends FieldValues>({
     unknown,
     Values
   >({ resolver: zodResolver(schema), defaultValues });
-  const { isSubmitting, isDirty, errors } = formState;
+  const { isSubmitting, isSubmitSuccessful, isDirty, errors } = formState;
 
   async function submitValues(values: Values): Promise<void> {
     try {
@@ -61,6 +63,7 @@ export function useAccountForm<Values extends FieldValues>({
       if (!isSubmitting) await handleSubmit(submitValues)();
     },
     isSubmitting,
+    isAccepted: isSubmitSuccessful,
     isDirty,
     errorMessage: errors.root?.message,
   };
