@@ -2,15 +2,14 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Text, Touchable, useColors } from "@/components/ui";
+import { describeBacklog } from "@/components/sync/describeSyncStatus";
+import { CountBadge, Icon, Text, Touchable, useColors } from "@/components/ui";
 import type { IconName } from "@/constants/labels";
-import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { SIZES, SPACING } from "@/constants/theme";
 import { useQueueSummary } from "@/hooks/useQueueSummary";
-import { formatCount } from "@/utils/formatNumber";
 
 import type { TabParamList } from "./routes";
 
-const MAX_BADGE_COUNT = 99;
 /** Five labels share the width of a small phone. */
 const MAX_LABEL_FONT_SCALE = 1.2;
 
@@ -24,7 +23,8 @@ const TAB_ICONS: Record<keyof TabParamList, Record<"selected" | "unselected", Ic
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
-  const { pendingCount } = useQueueSummary();
+  const summary = useQueueSummary();
+  const backlogCount = summary.pendingCount || summary.reopenedWorkOrders.length;
 
   return (
     <View
@@ -33,6 +33,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         styles.bar,
         {
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
           backgroundColor: colors.surface,
           borderColor: colors.border,
         },
@@ -42,14 +44,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const isSelected = tabIndex === state.index;
         const color = isSelected ? "primaryText" : "textMuted";
         const icons = TAB_ICONS[name as keyof TabParamList];
-        const badgeCount = name === "Sync" ? pendingCount : 0;
+        const badgeCount = name === "Sync" ? backlogCount : 0;
         return (
           <Touchable
             key={key}
             role="tab"
-            aria-label={
-              badgeCount > 0 ? `${name}, ${formatCount(badgeCount, "item")} to send` : name
-            }
+            aria-label={badgeCount > 0 ? `${name}, ${describeBacklog(summary)}` : name}
             aria-selected={isSelected}
             onPress={() => {
               navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
@@ -67,13 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {name}
             </Text>
-            {badgeCount > 0 && (
-              <View style={[styles.badge, { backgroundColor: colors.primary }]}>
-                <Text variant="caption" weight="bold" color="onPrimary" allowFontScaling={false}>
-                  {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-                </Text>
-              </View>
-            )}
+            <CountBadge count={badgeCount} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -90,15 +84,5 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: SPACING.sm,
   },
-  badge: {
-    position: "absolute",
-    top: SPACING.xs,
-    left: "56%",
-    minWidth: 18,
-    height: 18,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.full,
-  },
+  badge: { top: SPACING.xs, left: "56%" },
 });

@@ -9,22 +9,18 @@ import type { RefusalActions } from "@/components/sync/RefusedItemCard";
 import type { ReopenedOrderActions } from "@/components/sync/ReopenedOrderNotice";
 import { SignedInScreen } from "@/components/sync/SignedInScreen";
 import { Dialog, EmptyState, ErrorState, Notice, SkeletonList } from "@/components/ui";
-import { useRuntime } from "@/contexts/RuntimeContext";
-import { useErrorToast } from "@/hooks/useErrorToast";
+import { useQueueCommands } from "@/hooks/useQueueCommands";
 import { useQueueSummary } from "@/hooks/useQueueSummary";
 import { useSignedInState } from "@/hooks/useSession";
 import { usePendingEntries, useSyncHistory } from "@/hooks/useSyncQueue";
 import type { QueueItem } from "@/services/database/queueItems";
-import { discardQueueItem, switchToExistingAsset } from "@/services/sync/queueCommands";
-import { dismissWithdrawnClose } from "@/services/sync/reopenedWorkOrders";
 
 const FRAME = { title: "Sync queue", syncIndicator: "none" } as const;
 
 export function SyncQueueScreen(): ReactElement {
   const navigation = useNavigation();
-  const { session } = useRuntime();
   const { userSession, orgId } = useSignedInState();
-  const showError = useErrorToast();
+  const commands = useQueueCommands();
   const summary = useQueueSummary();
   const pending = usePendingEntries();
   const history = useSyncHistory();
@@ -44,22 +40,14 @@ export function SyncQueueScreen(): ReactElement {
     );
   }
 
-  async function discardItems(items: readonly QueueItem[]): Promise<void> {
-    const discards = items.map((item) => discardQueueItem(userSession.context, item.id));
-    await Promise.all(discards).catch(showError);
-    setItemToDiscard(null);
-  }
-
   const refusalActions: RefusalActions & ReopenedOrderActions = {
     selectedOrgId: orgId,
-    onSwitchOrganization: (otherOrgId) => session.selectOrganization(otherOrgId).catch(showError),
-    onDismissWithdrawnClose: (woId) =>
-      dismissWithdrawnClose(userSession.context, woId).catch(showError),
+    onSwitchOrganization: commands.switchOrganization,
+    onDismissWithdrawnClose: commands.dismissWithdrawnClose,
     onOpenWorkOrder: (workOrderId) => navigation.navigate("WorkOrder", { workOrderId }),
     onEditAsset: (assetId) => navigation.navigate("AssetForm", { assetId }),
-    onUseExistingAsset: (item) =>
-      switchToExistingAsset(userSession.context, item.id).catch(showError),
-    onDismiss: discardItems,
+    onUseExistingAsset: commands.switchToExistingAsset,
+    onDismiss: commands.discardItems,
     onRequestDiscard: setItemToDiscard,
   };
 
@@ -69,7 +57,7 @@ export function SyncQueueScreen(): ReactElement {
       <QueueSummaryCard
         summary={summary}
         syncState={history.data.syncState}
-        onRetry={() => userSession.retryNow().catch(showError)}
+        onRetry={commands.retryNow}
       />
       {summary.errorMessage !== null && !hasItemError && (
         <Notice
@@ -117,7 +105,8 @@ export function SyncQueueScreen(): ReactElement {
             {
               label: "Discard item",
               variant: "danger",
-              onPress: () => discardItems([itemToDiscard]),
+              onPress: () =>
+                commands.discardItems([itemToDiscard]).then(() => setItemToDiscard(null)),
             },
           ]}
           closeLabel="Keep it"

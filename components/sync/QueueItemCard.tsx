@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card, IconHolder, ProgressBar, Row, SyncBadge, Text, useColors } from "@/components/ui";
-import { RADII, SPACING } from "@/constants/theme";
+import { RADII, SPACING, TONES, type Tone } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
 import { useSyncStatus } from "@/hooks/useSession";
 import type { QueueItem, SyncState } from "@/services/database/queueItems";
@@ -45,11 +45,18 @@ export function QueueItemCard({ item, state, detail, children }: QueueItemCardPr
   );
 }
 
-export function ItemError({ children }: { children: ReactNode }): ReactElement {
+export function ItemError({
+  tone = "danger",
+  children,
+}: {
+  tone?: Tone;
+  children: ReactNode;
+}): ReactElement {
   const colors = useColors();
+  const { foreground, tint } = TONES[tone];
   return (
-    <View style={[styles.error, { backgroundColor: colors.dangerTint }]}>
-      <Text variant="footnote" color="danger">
+    <View style={[styles.error, { backgroundColor: colors[tint] }]}>
+      <Text variant="footnote" color={foreground}>
         {children}
       </Text>
     </View>
@@ -58,11 +65,15 @@ export function ItemError({ children }: { children: ReactNode }): ReactElement {
 
 function RetryCountdown({ item }: { item: QueueItem }): ReactElement {
   const remainingMs = item.nextAttemptAt - useNow(COUNTDOWN_INTERVAL_MS);
+  // Working without a signal is normal, and a reconnect does not wait for the delay.
+  const isOffline = useSyncStatus((status) => status.isOffline);
   const nextTry =
     remainingMs >= COUNTDOWN_INTERVAL_MS
-      ? `Next try in ${formatDuration(remainingMs)}.`
+      ? `Next try in ${formatDuration(remainingMs)}${isOffline ? ", or when the signal returns" : ""}.`
       : "Trying again.";
-  return <ItemError>{`${item.lastError} ${nextTry}`}</ItemError>;
+  return (
+    <ItemError tone={isOffline ? "neutral" : "danger"}>{`${item.lastError} ${nextTry}`}</ItemError>
+  );
 }
 
 interface PendingItemCardProps {

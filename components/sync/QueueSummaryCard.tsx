@@ -6,10 +6,9 @@ import { useNow } from "@/hooks/useNow";
 import type { QueueSummary } from "@/hooks/useQueueSummary";
 import type { OrganizationSyncState } from "@/services/database/syncStates";
 import { formatTimeOrDate } from "@/utils/formatDate";
-import { formatCount } from "@/utils/formatNumber";
 import { capitalizeFirstLetter, joinDetails } from "@/utils/formatText";
 
-import { describeSyncStatus } from "./describeSyncStatus";
+import { describeBacklog, describeSyncStatus } from "./describeSyncStatus";
 
 interface QueueSummaryCardProps {
   summary: QueueSummary;
@@ -34,7 +33,7 @@ export function QueueSummaryCard({
       <Row>
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="heading" color="onHero">
-            {hasItems ? `${formatCount(summary.pendingCount, "item")} to send` : "Nothing to send"}
+            {describeBacklog(summary) ?? "Nothing to send"}
           </Text>
           <Text variant="footnote" color="onHeroMuted">
             {capitalizeFirstLetter(joinDetails(hasItems && "Safe on this phone", lastSync))}

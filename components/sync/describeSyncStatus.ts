@@ -12,6 +12,13 @@ interface SyncStatusDescription {
   chipLabel: string;
 }
 
+/** Returns null when the queue holds nothing for the user. */
+export function describeBacklog({ pendingCount, reopenedWorkOrders }: QueueSummary): string | null {
+  if (pendingCount > 0) return `${formatCount(pendingCount, "item")} to send`;
+  if (reopenedWorkOrders.length === 0) return null;
+  return `${formatCount(reopenedWorkOrders.length, "order was", "orders were")} not closed`;
+}
+
 export function describeSyncStatus(summary: QueueSummary): SyncStatusDescription {
   const { pendingCount, needsAttention, isOffline, isSyncing, errorMessage } = summary;
   const itemCount = formatCount(pendingCount, "item");

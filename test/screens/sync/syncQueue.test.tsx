@@ -68,7 +68,7 @@ describe("pending work", () => {
   it("shows a failed item's attempts, its error and the next try", async () => {
     await openQueue((await createOfflineWork()).phone);
 
-    await waitForPhotoState(/1 attempt.*No answer from the server\. Next try in \d s\./);
+    await waitForPhotoState(/1 attempt.*No answer from the server\. Next try in \d s/);
   });
 
   it("shows how much of a file has been uploaded", async () => {
@@ -191,15 +191,26 @@ describe("a duplicate serial", () => {
   });
 });
 
-it("lists an order whose close was refused", async () => {
-  const { scenario, phone, woId } = await createAssignedOrder();
-  await completeInspection(phone, woId);
-  await closeInspection(phone, woId);
-  await scenario.updateWorkOrder(woId, { flagged: true });
+describe("an order whose close was refused", () => {
+  beforeEach(async () => {
+    const { scenario, phone, woId } = await createAssignedOrder();
+    await completeInspection(phone, woId);
+    await closeInspection(phone, woId);
+    await scenario.updateWorkOrder(woId, { flagged: true });
+    await openQueue(phone);
+  });
 
-  await openQueue(phone);
+  it("is listed", async () => {
+    expect(await findText(/must be closed again/)).toBeOnTheScreen();
+  });
 
-  expect(await findText(/must be closed again/)).toBeOnTheScreen();
+  it("is the headline once nothing is left to send", async () => {
+    expect(await findText("1 order was not closed")).toBeOnTheScreen();
+  });
+
+  it("is counted on the Sync tab", async () => {
+    expect(await findTab("Sync, 1 order was not closed")).toBeOnTheScreen();
+  });
 });
 
 it("lets a former assignee dismiss the notice of a refused close", async () => {
