@@ -1,3 +1,5 @@
+import axios from "axios";
+
 import type { FileTransfer } from "@/services/device/fileTransfer";
 
 import { readBlob } from "./blobs";
@@ -7,9 +9,13 @@ export const fakeFileTransfer: FileTransfer = {
     const file = new Blob([await readBlob(uri)], { type: contentType });
     const body = new FormData();
     body.append("file", file, "file");
-    const response = await fetch(url, { method: "POST", headers, body });
-    onProgress?.(file.size, file.size);
-    return { status: response.status, body: await response.text() };
+    const response = await axios.post<string>(url, body, {
+      headers,
+      responseType: "text",
+      validateStatus: null,
+      onUploadProgress: ({ loaded, total = file.size }) => onProgress?.(loaded, total),
+    });
+    return { status: response.status, body: response.data };
   },
 
   async download({ url, headers }) {
