@@ -17,7 +17,10 @@ export class Phone {
   readonly device: FakeDevice;
   runtime: Runtime;
 
-  constructor(backend: Backend, options: Partial<FakeDeviceOptions> = {}) {
+  constructor(
+    backend: Pick<Backend, "apiUrl" | "fetch">,
+    options: Partial<FakeDeviceOptions> = {},
+  ) {
     this.device = createFakeDevice({ apiUrl: backend.apiUrl, fetch: backend.fetch, ...options });
     this.runtime = createRuntime(this.device.services);
   }

@@ -102,7 +102,7 @@ export class FakeNetwork {
         : AxiosError.ECONNABORTED;
       timer = setTimeout(() => reject(new AxiosError(message, code, config, {})), config.timeout);
       // A request that a killed app left unanswered must not keep the test process alive.
-      timer.unref();
+      (timer as unknown as NodeJS.Timeout).unref();
     });
     const response = await Promise.race([this.sendAxiosRequest(config), timeout]).finally(() =>
       clearTimeout(timer),
