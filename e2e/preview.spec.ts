@@ -29,6 +29,7 @@ test.describe("the dev menu", () => {
 test("the fake scanner reads a code typed inside a sheet", async ({ app, page }) => {
   await app.updateSettings({ isMenuHidden: false });
   await app.signIn("manager");
+  await expect(page.getByRole("tab", { name: /^Completed, [1-9]/ })).toBeVisible();
   await pressButton(page, "New order");
   await pressButton(page, "Scan asset");
 
