@@ -33,6 +33,8 @@ export function InsightsScreen({ navigation }: TabScreenProps<"Insights">): Reac
       return <DownloadPlaceholder download={download} />;
     }
     if (insights.closedCount === 0) {
+      // A placeholder belongs to another period or to the partial download.
+      if (query.isPlaceholderData) return <SkeletonList />;
       return (
         <EmptyState
           icon="stats-chart-outline"

@@ -31,11 +31,11 @@ export function useInsights(dayCount: PeriodDayCount): UseQueryResult<Insights> 
   const { uid, database } = useWorkspace();
   const scope = useInsightScope(dayCount);
   // In the key, so that partial figures are replaced as soon as the first download ends.
-  const isDownloading = useDownloadState().percent !== null;
+  const isDownloadComplete = useDownloadState().isComplete;
   const isFocused = useIsFocused();
   const isSyncing = useSyncStatus((status) => status.isSyncing);
   return useQuery({
-    queryKey: [LOCAL_QUERY_KEY, uid, "insights", scope, isDownloading],
+    queryKey: [LOCAL_QUERY_KEY, uid, "insights", scope, isDownloadComplete],
     queryFn: () => database.read((reader) => loadInsights(reader, scope)),
     enabled: (query) => isFocused && (!isSyncing || query.state.data === undefined),
     staleTime: Infinity,

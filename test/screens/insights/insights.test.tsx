@@ -126,6 +126,29 @@ it("says that the figures are incomplete during the first download", async () =>
   expect(await findText(/^These figures are incomplete/)).toBeVisible();
 });
 
+it("shows the figures when the first download ends, before the rest of the sync", async () => {
+  const scenario = await createScenario();
+  await addYearOfOrders(scenario);
+  const phone = await scenario.signIn(scenario.team.manager);
+  const setDownloaded = (isDownloaded: boolean) =>
+    phone.workspace.database.write(async (transaction) => {
+      await transaction.run("UPDATE work_orders SET is_listed = ?", [Number(isDownloaded)]);
+      await transaction.run("UPDATE sync_states SET is_active_work_loaded = ?", [
+        Number(isDownloaded),
+      ]);
+    });
+  await setDownloaded(false);
+  phone.device.setOffline(true);
+  renderApp(phone);
+  await insightsScreen.open();
+  await findText("Connect to download your work");
+  act(() => phone.state.userSession.syncStore.setState({ isSyncing: true }));
+
+  await act(() => setDownloaded(true));
+
+  expect(await findText(/^7 orders closed since/)).toBeVisible();
+});
+
 it("loads on a retry after the database could not be read", async () => {
   const { phone } = await openYearOfOrders();
   const { database } = phone.workspace;
