@@ -47,7 +47,7 @@ const TAB_CONDITIONS: Record<PanelTab, string> = {
 /** Each order matches an index, so a page is read without sorting. */
 function getSortSql({ tab, isNewestFirst }: PanelView): string {
   if (!isNewestFirst) return "panel_rank, deadline, number IS NULL, number";
-  return tab === "completed" ? "closed_at DESC" : "created_at DESC, number DESC";
+  return tab === "completed" ? "closed_at DESC" : "created_at DESC";
 }
 
 export async function listPanelItems(

@@ -5,7 +5,7 @@ import { findText, openTab, pressButton } from "./controls";
 export const syncQueueScreen = {
   async open() {
     await openTab("Sync");
-    await findText(/(items?|Nothing) to send$/);
+    await findText(/^(Retry|Sync) now$/);
   },
 
   retryNow: () => pressButton("Retry now"),
