@@ -37,7 +37,7 @@ test("a user secures their account, signs in with each new credential, and delet
     await pressButton(page, "Sign in with Google");
     await app.chooseIdentity("personal@example.com");
     await pressButton(page, "Use a recovery code");
-    await fillField(page, "Recovery code", firstRecoveryCode);
+    await fillField(page, "Recovery code", firstRecoveryCode!);
     await pressButton(page, "Verify");
     await openSettings(page);
   });
@@ -45,7 +45,7 @@ test("a user secures their account, signs in with each new credential, and delet
   await test.step("turn two-factor off and sign in with the new password", async () => {
     await pressButton(page, /Two-factor authentication/);
     await pressButton(page, /Turn off two-factor/);
-    await fillField(page, "Authenticator or recovery code", secondRecoveryCode);
+    await fillField(page, "Authenticator or recovery code", secondRecoveryCode!);
     await pressButton(page, "Turn off");
     await signOut(page);
     await app.signIn({ email, password: newPassword });

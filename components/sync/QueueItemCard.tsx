@@ -67,12 +67,15 @@ function RetryCountdown({ item }: { item: QueueItem }): ReactElement {
   const remainingMs = item.nextAttemptAt - useNow(COUNTDOWN_INTERVAL_MS);
   // Working without a signal is normal, and a reconnect does not wait for the delay.
   const isOffline = useSyncStatus((status) => status.isOffline);
-  const nextTry =
-    remainingMs >= COUNTDOWN_INTERVAL_MS
-      ? `Next try in ${formatDuration(remainingMs)}${isOffline ? ", or when the signal returns" : ""}.`
-      : "Trying again.";
-  return (
-    <ItemError tone={isOffline ? "neutral" : "danger"}>{`${item.lastError} ${nextTry}`}</ItemError>
+  if (remainingMs < COUNTDOWN_INTERVAL_MS) {
+    return <ItemError tone="neutral">{`${item.lastError} Trying again.`}</ItemError>;
+  }
+
+  const nextTry = `${item.lastError} Next try in ${formatDuration(remainingMs)}`;
+  return isOffline ? (
+    <ItemError tone="neutral">{`${nextTry}, or when the signal returns.`}</ItemError>
+  ) : (
+    <ItemError>{`${nextTry}.`}</ItemError>
   );
 }
 

@@ -29,7 +29,7 @@ async function applyVariant(page: Page, { viewport, insets, colorScheme, fontSca
 async function waitForImages(page: Page) {
   await page.waitForFunction(() => {
     // A lazy image that is hidden or far below the viewport would never complete.
-    for (const image of document.images) image.loading = "eager";
+    for (const image of Array.from(document.images)) image.loading = "eager";
     return Array.from(document.images).every((image) => image.complete);
   });
 }

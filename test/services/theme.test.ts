@@ -3,7 +3,7 @@ import { DARK_COLORS, LIGHT_COLORS, SOLID_TONES, TONES, type ColorName } from "@
 const WCAG_AA_CONTRAST = 4.5;
 
 function getLuminance(hexColor: string) {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
+  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((offset) => {
     const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
   });
