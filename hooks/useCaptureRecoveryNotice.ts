@@ -16,8 +16,10 @@ export function useCaptureRecoveryNotice(): void {
   const showToast = useToast();
 
   useEffect(() => {
+    // A sign-out closes the database, which fails a recovery that is still running.
+    let isMounted = true;
     void userSession.recoverInterruptedWork().then((recovery) => {
-      if (recovery === null || announcedRecoveries.has(recovery)) return;
+      if (!isMounted || recovery === null || announcedRecoveries.has(recovery)) return;
       announcedRecoveries.add(recovery);
       if ("errorMessage" in recovery) {
         return showToast({ message: recovery.errorMessage, tone: "danger" });
@@ -33,5 +35,8 @@ export function useCaptureRecoveryNotice(): void {
         action: { label: "Open step", onPress: openStep },
       });
     });
+    return () => {
+      isMounted = false;
+    };
   }, [navigation, userSession, showToast]);
 }

@@ -1,6 +1,9 @@
+import { act, screen } from "@testing-library/react-native";
+
+import type { CaptureRecovery } from "@/services/auth/userSession";
 import { captureEvidence } from "@/services/workOrders/captureEvidence";
 import { createAssignedOrder } from "@/test/support/assignedOrder";
-import { findText, pressButton } from "@/test/support/pages/controls";
+import { findTab, findText, pressButton } from "@/test/support/pages/controls";
 import { renderApp } from "@/test/support/renderApp";
 
 it("leads to the step of a photo that was recovered at start", async () => {
@@ -17,4 +20,19 @@ it("leads to the step of a photo that was recovered at start", async () => {
   await pressButton("Open step");
 
   expect(await findText("Lock and tag on the isolator")).toBeOnTheScreen();
+});
+
+it("shows no error for a recovery that fails after a sign-out", async () => {
+  const { phone } = await createAssignedOrder();
+  let finishRecovery!: (recovery: CaptureRecovery) => void;
+  jest
+    .spyOn(phone.state.userSession, "recoverInterruptedWork")
+    .mockReturnValue(new Promise((resolve) => (finishRecovery = resolve)));
+  renderApp(phone);
+  await findTab("Panel");
+  await act(() => phone.runtime.session.signOut());
+
+  await act(async () => finishRecovery({ errorMessage: "The recovery failed." }));
+
+  expect(screen.queryByText("The recovery failed.")).not.toBeOnTheScreen();
 });
