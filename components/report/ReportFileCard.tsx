@@ -1,11 +1,8 @@
 import type { ReactElement } from "react";
 
 import { IconHolder, ListGroup, ListRow, SyncBadge } from "@/components/ui";
-import { SYNC_STATE_APPEARANCE } from "@/constants/labels";
-import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { SyncState } from "@/services/database/queueItems";
 import { formatByteSize } from "@/utils/formatNumber";
-import { joinDetails } from "@/utils/formatText";
 
 interface ReportFileCardProps {
   fileName: string;
@@ -21,16 +18,15 @@ export function ReportFileCard({
   syncState,
   onOpen,
 }: ReportFileCardProps): ReactElement {
-  const isLargeText = useIsLargeText();
-  const action =
-    byteSize === null ? "Tap to download" : `${formatByteSize(byteSize)} · tap to open`;
   return (
     <ListGroup>
       <ListRow
         title={fileName}
-        subtitle={joinDetails(action, isLargeText && SYNC_STATE_APPEARANCE[syncState].label)}
+        subtitle={
+          byteSize === null ? "Tap to download" : `${formatByteSize(byteSize)} · tap to open`
+        }
         leading={<IconHolder icon="document-text-outline" />}
-        trailing={isLargeText ? null : <SyncBadge state={syncState} />}
+        trailing={<SyncBadge state={syncState} />}
         onPress={onOpen}
       />
     </ListGroup>

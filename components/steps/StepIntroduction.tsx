@@ -2,22 +2,24 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon, Row, Text, useAnnouncement, useColors } from "@/components/ui";
-import { MAX_HEADER_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { MAX_HEADER_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
 import type { TemplateStep } from "@/domain/checklist";
 import { isStepLocked, type StepStatus } from "@/domain/stepStatus";
 
 /** With more steps than this, gaps would take up the bar. */
 const MAX_SEPARATED_STEP_COUNT = 20;
 
-/** What the back button and the sync chip take from the header, in points. */
-const HEADER_CONTROLS_WIDTH = 160;
+/** Approximate widths in the header, in points at the default font size. */
+const BACK_BUTTON_WIDTH = 56;
+const SYNC_CHIP_WIDTH = 104;
 const TITLE_CHARACTER_WIDTH = 10;
 
 /** The header has one line for the title. */
 function useIsTitleTruncated(title: string): boolean {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(fontScale, MAX_HEADER_FONT_SCALE);
-  return title.length * TITLE_CHARACTER_WIDTH * scale > width - HEADER_CONTROLS_WIDTH;
+  const textWidth = (title.length * TITLE_CHARACTER_WIDTH + SYNC_CHIP_WIDTH) * scale;
+  return BACK_BUTTON_WIDTH + textWidth > Math.min(width, SIZES.contentWidth);
 }
 
 interface StepIntroductionProps {

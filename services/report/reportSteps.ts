@@ -56,19 +56,19 @@ function renderLongAnswer(field: FieldDef, value: FieldValue | undefined): Html 
 }
 
 /** WebKit ignores `page-break-after: avoid`, so the heading shares a block with what follows it. */
-function paginateStep(heading: Html, rows: Html[], otherBlocks: Html[]): Html {
-  if (rows.length === 0) {
-    return html`<div class="unbroken">${heading} ${otherBlocks[0]}</div>
-      ${otherBlocks.slice(1)}`;
+function paginateStep(heading: Html, rows: Html[], paragraphs: Html[], figures: Html[]): Html {
+  if (rows.length >= 2 * MIN_ROWS_PER_PAGE) {
+    return html`<div class="unbroken">${heading} ${rows.slice(0, MIN_ROWS_PER_PAGE)}</div>
+      ${rows.slice(MIN_ROWS_PER_PAGE, -MIN_ROWS_PER_PAGE)}
+      <div class="unbroken">${rows.slice(-MIN_ROWS_PER_PAGE)}</div>
+      ${paragraphs} ${figures}`;
   }
-  if (rows.length < 2 * MIN_ROWS_PER_PAGE) {
+  if (paragraphs.length > 0) {
     return html`<div class="unbroken">${heading} ${rows}</div>
-      ${otherBlocks}`;
+      ${paragraphs} ${figures}`;
   }
-  return html`<div class="unbroken">${heading} ${rows.slice(0, MIN_ROWS_PER_PAGE)}</div>
-    ${rows.slice(MIN_ROWS_PER_PAGE, -MIN_ROWS_PER_PAGE)}
-    <div class="unbroken">${rows.slice(-MIN_ROWS_PER_PAGE)}</div>
-    ${otherBlocks}`;
+  return html`<div class="unbroken">${heading} ${rows} ${figures[0]}</div>
+    ${figures.slice(1)}`;
 }
 
 export function renderSteps(data: ReportData): Html[] {
@@ -83,6 +83,6 @@ export function renderSteps(data: ReportData): Html[] {
     const paragraphs = step.fields
       .filter((field) => isLongText(values[field.id]))
       .map((field) => renderLongAnswer(field, values[field.id]));
-    return paginateStep(heading, rows, [...paragraphs, ...renderFigureRows(step, data)]);
+    return paginateStep(heading, rows, paragraphs, renderFigureRows(step, data));
   });
 }

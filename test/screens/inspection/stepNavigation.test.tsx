@@ -5,8 +5,11 @@ import { buildStep } from "@/test/support/checklists";
 import { findText, pressButton } from "@/test/support/pages/controls";
 import { stepScreen } from "@/test/support/pages/inspectionScreens";
 import { createScenario } from "@/test/support/scenario";
+import { stopRealTimers } from "@/test/support/timers";
 
-/** Steps with no field are complete from the start, so nothing but the user holds them back. */
+afterEach(() => jest.useRealTimers());
+
+/** Steps with no field are complete from the start, so their Next button is enabled. */
 async function openInstructionSteps() {
   const scenario = await createScenario(
     ["Isolate", "Vent", "Restore"].map((title, order) => buildStep({ id: title, title, order })),
@@ -17,7 +20,9 @@ async function openInstructionSteps() {
 
 it("moves one step for a double tap on Next", async () => {
   await openInstructionSteps();
+  stopRealTimers();
   await pressButton("Next");
+  await findText("Step 2 of 3");
 
   await act(async () => fireEvent.press(stepScreen.getNextButton()));
 
