@@ -2,8 +2,6 @@ import "react-native-gesture-handler/jestSetup";
 
 import { AccessibilityInfo } from "react-native";
 
-jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,

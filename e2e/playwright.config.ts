@@ -1,13 +1,14 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromium } from "./dev/print/findChromium";
-import { loadEnvironmentFile } from "./dev/scripts/environment";
+import { findChromium } from "@/dev/print/findChromium";
+import { loadEnvironmentFile } from "@/dev/scripts/environment";
 
 loadEnvironmentFile();
 
 export default defineConfig({
-  testDir: "e2e",
-  globalSetup: "./e2e/support/globalSetup.ts",
+  testDir: ".",
+  outputDir: "../test-results",
+  globalSetup: "./support/globalSetup.ts",
   forbidOnly: Boolean(process.env.CI),
   // Each test runs an API server and one or two browsers.
   workers: 2,
@@ -28,7 +29,7 @@ export default defineConfig({
     { name: "e2e", testMatch: "*.spec.ts" },
     {
       name: "screenshots",
-      testDir: "e2e/screenshots",
+      testDir: "screenshots",
       testMatch: "*.ts",
       grep: new RegExp(process.env.SCENARIO ?? "", "i"),
       use: { deviceScaleFactor: 2 },
