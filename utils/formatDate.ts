@@ -56,12 +56,6 @@ export function formatDuration(durationMs: number): string {
   return formatCount(roundTo(DAY_MS), "day");
 }
 
-/** Returns a video's length, as in `0:42`. */
-export function formatClipDuration(durationMs: number): string {
-  const seconds = Math.round(durationMs / SECOND_MS);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
-}
-
 export function isOverdue(deadline: DateInput, nowMs: number): boolean {
   return new Date(deadline).getTime() < nowMs;
 }

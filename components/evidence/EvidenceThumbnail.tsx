@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { Icon, IconHolder, Row, Text, Touchable, useColors } from "@/components/ui";
 import { SYNC_STATE_APPEARANCE } from "@/constants/labels";
 import { RADII, SPACING } from "@/constants/theme";
+import { formatClipDuration } from "@/domain/displayText";
 import type { Evidence } from "@/services/api/types";
 import type { SyncState } from "@/services/database/queueItems";
-import { formatClipDuration } from "@/utils/formatDate";
 import { MEDIA_TYPE_LABELS } from "@/utils/formatInspection";
 
 import { EvidenceImage } from "./EvidenceImage";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/constants/labels";
 import { RADII, SOLID_TONES, TONES, type Tone } from "@/constants/theme";
-import { getInitials } from "@/utils/formatText";
+import { getInitials } from "@/domain/displayText";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";

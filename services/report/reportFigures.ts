@@ -1,5 +1,6 @@
 import { LIGHT_COLORS } from "@/constants/theme";
 import type { TemplateStep } from "@/domain/checklist";
+import { formatClipDuration } from "@/domain/displayText";
 import {
   getMarkPath,
   getMarkStrokeWidth,
@@ -8,7 +9,6 @@ import {
 } from "@/domain/drawing";
 import { getSlotEvidence } from "@/domain/stepStatus";
 import type { Evidence } from "@/services/api/types";
-import { formatClipDuration } from "@/utils/formatDate";
 import { formatCoordinates } from "@/utils/formatInspection";
 import { joinDetails } from "@/utils/formatText";
 

@@ -1,12 +1,12 @@
 import { CAUSE_CATEGORY_APPEARANCE } from "@/constants/labels";
 import { LIGHT_COLORS } from "@/constants/theme";
 import { getCheckResults } from "@/domain/checks";
+import { getInitials } from "@/domain/displayText";
 import { getSignaturePath, SIGNATURE_SIZE } from "@/domain/drawing";
 import { formatWorkOrderNumber } from "@/domain/workOrder";
 import type { Signature } from "@/services/api/types";
 import { formatCause, SIGNER_ROLE_LABELS } from "@/utils/formatInspection";
 import { formatCount } from "@/utils/formatNumber";
-import { getInitials } from "@/utils/formatText";
 
 import { html, type Html } from "./html";
 import type { ReportData } from "./reportData";

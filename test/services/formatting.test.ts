@@ -1,5 +1,5 @@
+import { formatClipDuration, getInitials } from "@/domain/displayText";
 import {
-  formatClipDuration,
   formatDate,
   formatDateTime,
   formatDeadline,
@@ -13,7 +13,7 @@ import {
   formatMeasurement,
   formatRange,
 } from "@/utils/formatNumber";
-import { getInitials, joinDetails } from "@/utils/formatText";
+import { joinDetails } from "@/utils/formatText";
 
 const NOW_MS = new Date(2027, 9, 12, 12, 0).getTime();
 

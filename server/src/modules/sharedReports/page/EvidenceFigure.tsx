@@ -1,9 +1,10 @@
 import type { JSX } from "hono/jsx/jsx-runtime";
 
+import { formatClipDuration } from "@domain/displayText";
 import { getMarkPath, getMarkStrokeWidth, type Size } from "@domain/drawing";
 
 import type { SharedEvidence } from "../queries";
-import { formatDuration, getMediaUrl } from "./format";
+import { getMediaUrl } from "./format";
 import { Timestamp } from "./Timestamp";
 
 /** For a photo of unknown size. The overlay stretches to the photo, so marks keep their position. */
@@ -68,7 +69,9 @@ function formatLocation({ lat, lng }: SharedEvidence): string {
 
 function getOriginalLinkLabel({ mediaType, marks, durationMs }: SharedEvidence): string {
   if (mediaType === "photo") return marks.length > 0 ? "Original without marks" : "Original photo";
-  return durationMs === null ? "Original video" : `Original video (${formatDuration(durationMs)})`;
+  return durationMs === null
+    ? "Original video"
+    : `Original video (${formatClipDuration(durationMs)})`;
 }
 
 export function EvidenceFigure({ evidence, hint }: EvidenceFigureProps): JSX.Element {

@@ -2,6 +2,7 @@ import type { Child } from "hono/jsx";
 import type { JSX } from "hono/jsx/jsx-runtime";
 
 import { getCheckResults, type CheckResult } from "@domain/checks";
+import { getInitials } from "@domain/displayText";
 
 import type { SharedReport } from "../queries";
 import { Callout } from "./Callout";
@@ -10,7 +11,6 @@ import {
   formatCheckCount,
   formatPassRange,
   formatValue,
-  getInitials,
   getMediaUrl,
 } from "./format";
 import { Timestamp } from "./Timestamp";

@@ -31,16 +31,6 @@ export function formatCheckCount(checkCount: number): string {
 }
 
 export function formatByteSize(byteSize: number): string {
-  const kibibytes = Math.ceil(byteSize / 1024);
-  return kibibytes < 1024 ? `${kibibytes} KB` : `${(kibibytes / 1024).toFixed(1)} MB`;
-}
-
-export function formatDuration(durationMs: number): string {
-  const seconds = Math.round(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
-}
-
-export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map(([firstCharacter]) => firstCharacter?.toUpperCase()).join("");
+  const kilobytes = Math.max(Math.round(byteSize / 1000), 1);
+  return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1000).toFixed(1)} MB`;
 }
