@@ -1,5 +1,6 @@
-import { sql, type SQL } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
 import type { Database } from "./transaction";
 
@@ -15,6 +16,31 @@ export function equalsAny(column: PgColumn, values: readonly string[]): SQL {
 /** The condition of a query passed to `defineLookup`. */
 export function matchesKeys(column: PgColumn): SQL {
   return sql`${column} = any(${sql.placeholder("keys")})`;
+}
+
+/** The rows of `table` as one field, so that a single query can read several tables. */
+export function aggregateRows<Table extends PgTable>(
+  table: Table,
+  condition: SQL,
+): SQL<Table["$inferSelect"][]> {
+  const columns = Object.entries(getTableColumns(table)).map(([field, column]) => ({
+    field,
+    column,
+    sqlName: toSnakeCase(column.name),
+  }));
+
+  function decodeRow(jsonRow: Record<string, unknown>): Table["$inferSelect"] {
+    const row: Record<string, unknown> = {};
+    for (const { field, column, sqlName } of columns) {
+      const value = jsonRow[sqlName];
+      row[field] = value === null ? null : column.mapFromDriverValue(value);
+    }
+    return row;
+  }
+
+  return sql`(select coalesce(json_agg(${table}), '[]') from ${table} where ${condition})`.mapWith(
+    (jsonRows: Record<string, unknown>[]) => jsonRows.map(decodeRow),
+  );
 }
 
 /**

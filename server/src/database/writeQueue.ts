@@ -1,30 +1,26 @@
-import { Semaphore } from "async-mutex";
+import { Mutex } from "async-mutex";
 import type { Pool } from "pg";
 
-/** One write holds the organization's lock while the next ones wait for it inside PostgreSQL. */
-const CONNECTION_COUNT_PER_ORGANIZATION = 3;
-
-const semaphoresByPool = new WeakMap<Pool, Map<string, Semaphore>>();
+const mutexesByPool = new WeakMap<Pool, Map<string, Mutex>>();
 
 /**
- * Limits how many connections of `pool` one organization's writes occupy. They run one at a time
- * anyway, and without the limit those behind a long import would starve every other organization.
+ * Gives one organization's writes one connection of `pool` at a time. They run one after another
+ * anyway. Waiting inside PostgreSQL costs it CPU time, and the writes behind a long import would
+ * starve every other organization.
  */
 export async function runInWriteQueue<Result>(
   pool: Pool,
   orgId: string,
   operation: () => Promise<Result>,
 ): Promise<Result> {
-  const semaphoresByOrgId = semaphoresByPool.get(pool) ?? new Map<string, Semaphore>();
-  semaphoresByPool.set(pool, semaphoresByOrgId);
-  const semaphore =
-    semaphoresByOrgId.get(orgId) ?? new Semaphore(CONNECTION_COUNT_PER_ORGANIZATION);
-  semaphoresByOrgId.set(orgId, semaphore);
+  const mutexesByOrgId = mutexesByPool.get(pool) ?? new Map<string, Mutex>();
+  mutexesByPool.set(pool, mutexesByOrgId);
+  const mutex = mutexesByOrgId.get(orgId) ?? new Mutex();
+  mutexesByOrgId.set(orgId, mutex);
 
   try {
-    return await semaphore.runExclusive(operation);
+    return await mutex.runExclusive(operation);
   } finally {
-    const isUnused = semaphore.getValue() === CONNECTION_COUNT_PER_ORGANIZATION;
-    if (isUnused) semaphoresByOrgId.delete(orgId);
+    if (!mutex.isLocked()) mutexesByOrgId.delete(orgId);
   }
 }

@@ -98,11 +98,9 @@ export async function loadWriteBatch(
     ...writes.evidence.map(({ body }) => body.woId),
   ];
 
-  const [orders, stepResults, evidence, evidenceOwners, namedAssets, assetsWithCode, lastNumber] =
+  const [[orderRecords], evidenceOwners, namedAssets, assetsWithCode, lastNumber] =
     await Promise.all([
-      lookups.findWorkOrders(db, workOrderIds),
-      lookups.findStepResultsOfWorkOrders(db, workOrderIds),
-      lookups.findEvidenceOfWorkOrders(db, workOrderIds),
+      lookups.findWorkOrderRecords(db, workOrderIds),
       lookups.findEvidenceOwners(
         db,
         writes.evidence.map(({ id }) => id),
@@ -120,6 +118,7 @@ export async function loadWriteBatch(
       ),
       writes.workOrders.length > 0 ? lookups.findLastWorkOrderNumber(db) : null,
     ]);
+  const { orders = [], stepResults = [], evidence = [] } = orderRecords ?? {};
   const references = await loadReferences(transaction, writes, orders);
 
   const assets = [...namedAssets, ...assetsWithCode];

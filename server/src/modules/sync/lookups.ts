@@ -1,6 +1,6 @@
 import { and, eq, max, or, sql } from "drizzle-orm";
 
-import { defineLookup, matchesKeys } from "../../database/lookup";
+import { aggregateRows, defineLookup, matchesKeys } from "../../database/lookup";
 import { assets } from "../../database/schema/assets";
 import { idempotencyRecords } from "../../database/schema/audit";
 import { rootCauses } from "../../database/schema/catalog";
@@ -23,16 +23,15 @@ export const findAssetsByCode = defineLookup("assets_by_code", (db) =>
     .where(or(matchesKeys(assets.normalizedSerial), matchesKeys(assets.qrValue))),
 );
 
-export const findWorkOrders = defineLookup("work_orders", (db) =>
-  db.select().from(workOrders).where(matchesKeys(workOrders.id)),
-);
-
-export const findStepResultsOfWorkOrders = defineLookup("step_results_of_work_orders", (db) =>
-  db.select().from(stepResults).where(matchesKeys(stepResults.woId)),
-);
-
-export const findEvidenceOfWorkOrders = defineLookup("evidence_of_work_orders", (db) =>
-  db.select().from(evidence).where(matchesKeys(evidence.woId)),
+/** Selects one row. Every write needs all three tables, and a query costs more than its few rows. */
+export const findWorkOrderRecords = defineLookup("work_order_records", (db) =>
+  db
+    .select({
+      orders: aggregateRows(workOrders, matchesKeys(workOrders.id)),
+      stepResults: aggregateRows(stepResults, matchesKeys(stepResults.woId)),
+      evidence: aggregateRows(evidence, matchesKeys(evidence.woId)),
+    })
+    .from(sql`(select) as one_row`),
 );
 
 export const findEvidenceOwners = defineLookup("evidence_owners", (db) =>
