@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { getInput, pressButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
+import { savePdf } from "../support/pdf";
 
 const SEARCH_LABEL = "Search serial, model or location";
 
@@ -115,4 +116,19 @@ test("importing", async ({ app, page, capture }) => {
   await pressButton(page, "Import 3 assets");
   await expect(page.getByText("Import complete")).toBeVisible();
   await capture("import-done");
+});
+
+test("printed labels", async ({ app, page }) => {
+  await app.signIn("manager");
+  await page.getByRole("tab", { name: "Assets" }).click();
+  await pressButton(page, "Print 28 QR labels");
+  await savePdf("assets", "labels.pdf", (await app.takeSharedPdf()).bytes);
+});
+
+test("an organization with no assets", async ({ app, api, page, capture }) => {
+  await api.runSql("TRUNCATE assets CASCADE");
+  await app.signIn("manager");
+  await page.getByRole("tab", { name: "Assets" }).click();
+  await expect(page.getByText("No assets yet")).toBeVisible();
+  await capture("list-empty");
 });

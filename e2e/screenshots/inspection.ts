@@ -1,7 +1,7 @@
 import { createApiClient } from "../support/apiClient";
 import { expect, test } from "../support/fixtures";
 import { InspectionPage, signInWithPhotos } from "../support/inspectionPage";
-import { saveReport } from "../support/pdf";
+import { savePdf } from "../support/pdf";
 import { getRunEnvironment } from "../support/runEnvironment";
 
 const LONG_TEXT = "The unit trips on high temperature after twenty minutes under load. ";
@@ -88,7 +88,7 @@ test("steps, evidence and close", async ({ app, page, api, capture }) => {
   await capture("closed-offline");
 
   await inspection.pressButton("Share PDF");
-  await saveReport("inspection", (await app.takeSharedPdf()).bytes);
+  await savePdf("inspection", "report.pdf", (await app.takeSharedPdf()).bytes);
   await inspection.pressButton("Go back");
   await capture("work-order-closed");
   await inspection.pressButton(/Pressure and voltage/);

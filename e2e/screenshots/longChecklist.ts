@@ -6,7 +6,7 @@ import { createApiClient } from "../support/apiClient";
 import type { ApiServer } from "../support/apiServer";
 import { expect, test } from "../support/fixtures";
 import { InspectionPage } from "../support/inspectionPage";
-import { saveReport } from "../support/pdf";
+import { savePdf } from "../support/pdf";
 
 const LONG_TEXT = "The unit trips on high temperature after twenty minutes under load. ";
 const LONG_TITLE = "Check the secondary glycol circuit, its expansion vessel and both strainers";
@@ -126,5 +126,5 @@ test("long text and 30 steps", async ({ app, page, api, capture }) => {
   await capture("close-review");
   await inspection.closeOrder();
   await inspection.pressButton("Share PDF");
-  await saveReport("longChecklist", (await app.takeSharedPdf()).bytes);
+  await savePdf("longChecklist", "report.pdf", (await app.takeSharedPdf()).bytes);
 });

@@ -5,11 +5,11 @@ import { extractImages, extractText, getDocumentProxy } from "unpdf";
 
 import { ROOT_DIRECTORY } from "@/dev/scripts/environment";
 
-/** Writes `report.pdf` beside the screenshots of a scenario. */
-export async function saveReport(scenarioName: string, bytes: Uint8Array) {
+/** Writes a PDF beside the screenshots of a scenario. */
+export async function savePdf(scenarioName: string, fileName: string, bytes: Uint8Array) {
   const directory = path.join(ROOT_DIRECTORY, "screenshots", scenarioName);
   await mkdir(directory, { recursive: true });
-  await writeFile(path.join(directory, "report.pdf"), bytes);
+  await writeFile(path.join(directory, fileName), bytes);
 }
 
 /** Returns a PDF's text, with white space collapsed, and its decoded raster images. */
