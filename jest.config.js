@@ -1,5 +1,5 @@
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
-const modulePathIgnorePatterns = ["<rootDir>/(server|bench|dev)/(node_modules|dist)/"];
+const modulePathIgnorePatterns = ["<rootDir>/(server|bench|dev)/(node_modules|dist|\\.data)/"];
 
 const toTestMatch = (directories) =>
   directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`);
