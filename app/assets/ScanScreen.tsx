@@ -51,7 +51,7 @@ export function ScanScreen({ navigation }: RootScreenProps<"Scan">): ReactElemen
         <TextField
           label="Serial number"
           icon="barcode-outline"
-          placeholder="As on the nameplate"
+          placeholder="On nameplate"
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="search"

@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
             <Text variant="title" color="onHero" numberOfLines={3}>
               {user.displayName}
             </Text>
-            <Text variant="footnote" color="onHeroMuted">
+            <Text variant="caption" color="onHeroMuted">
               {user.email}
             </Text>
           </View>

@@ -47,6 +47,7 @@ function EntryEvidence({ inspection, entryId }: EntryEvidenceProps): ReactElemen
       subtitle={`Activity of ${formatWorkOrderNumber(inspection.workOrder)}`}
       syncIndicator="chip"
       isScrollable={false}
+      isFullWidth
       footer={
         <ActionBar>
           <OutcomeLabel outcome={entry.outcome} />

@@ -62,6 +62,7 @@ export function EvidenceScreen({ route, navigation }: RootScreenProps<"Evidence"
       subtitle={step.title}
       syncIndicator="chip"
       isScrollable={false}
+      isFullWidth
       footer={
         <ActionBar>
           <EvidenceCaption

@@ -74,6 +74,7 @@ function PhotoEditor({ evidence, onSaved }: PhotoEditorProps): ReactElement {
       subtitle="The original is kept"
       syncIndicator="chip"
       isScrollable={false}
+      isFullWidth
       footer={
         <ActionBar hint={getHint()}>
           <ChoiceGroup label="Tool" choices={TOOL_CHOICES} value={tool} onChange={setTool} />

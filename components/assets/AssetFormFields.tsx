@@ -105,7 +105,7 @@ export function AssetFormFields({
           name="name"
           label="Name"
           labelDetail="Optional"
-          placeholder="What people call it on site"
+          placeholder="Name on site"
           icon="text-outline"
           onNext={() => setFocus("location")}
         />

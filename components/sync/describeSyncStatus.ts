@@ -50,7 +50,13 @@ export function describeSyncStatus(summary: QueueSummary): SyncStatusDescription
   }
   if (hasItems || errorMessage !== null) {
     const headline = errorMessage === null ? "Waiting to send" : "Sync delayed";
-    return { icon: "cloud-upload-outline", tone: "primary", headline, detail, chipLabel };
+    return {
+      icon: "cloud-upload-outline",
+      tone: "primary",
+      headline,
+      detail,
+      chipLabel: hasItems ? chipLabel : "Delayed",
+    };
   }
   return {
     icon: "cloud-done-outline",

@@ -15,6 +15,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False when the child scrolls by itself. It then fills the screen, with no padding. */
   isScrollable?: boolean;
+  /** Lets a photo or video that does not scroll use the whole width of a tablet. */
+  isFullWidth?: boolean;
   /** Turns on pull to refresh, on a scrollable screen. */
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
@@ -25,6 +27,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  isFullWidth = false,
   onRefresh,
   children,
 }: ScreenProps): ReactElement {
@@ -60,7 +63,7 @@ export function Screen({
           {children}
         </FormScrollView>
       ) : (
-        <View style={[styles.fill, styles.column, { paddingBottom: contentInset }]}>
+        <View style={[styles.fill, !isFullWidth && styles.column, { paddingBottom: contentInset }]}>
           {children}
         </View>
       )}

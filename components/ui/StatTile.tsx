@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignSelf: "stretch",
     alignItems: "center",
-    justifyContent: "center",
     paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,

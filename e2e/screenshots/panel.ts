@@ -22,12 +22,13 @@ test("a manager's Panel", async ({ app, page, capture }) => {
   await capture("completed");
 
   // The oldest order is on the second page.
-  await expect(async () => {
-    await page.mouse.move(180, 400);
-    await page.mouse.wheel(0, 3000);
-    await expect(getCards(page).filter({ hasText: "#1001" })).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  await capture("end-of-list");
+  const scrollToEnd = () =>
+    expect(async () => {
+      await page.mouse.move(180, 400);
+      await page.mouse.wheel(0, 3000);
+      await expect(getCards(page).filter({ hasText: "#1001" })).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  await capture("end-of-list", { prepare: scrollToEnd });
 
   await page.getByRole("tab", { name: /^Active/ }).click();
   await page.getByLabel(SEARCH_LABEL).fill("#1010");

@@ -18,8 +18,12 @@ const sessionsByPage = new WeakMap<Page, CDPSession>();
 async function applyVariant(page: Page, { viewport, insets, colorScheme, fontScale }: Variant) {
   const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
   sessionsByPage.set(page, session);
-  await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  // Media query listeners run with the next frame, and a resize before it can lose their event.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+  await page.setViewportSize(viewport);
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await setFontScale(page, fontScale);
   await scaleText(page, fontScale);

@@ -52,7 +52,7 @@ export function createResponseError(status: number, body: unknown): ApiError {
   if (status >= 500) return createTransientError("server_error");
   if (status >= 400 && isErrorBody(body)) return new ApiError(status, body);
   if (status === 413) {
-    const message = "A proxy in front of the server refused the size. Tell your administrator.";
+    const message = "This is too large for the server to accept. Tell your administrator.";
     return new ApiError(status, { code: "too_large", message });
   }
   return createTransientError("unexpected_response");
