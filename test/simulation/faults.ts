@@ -51,19 +51,22 @@ export async function performActionWithFaults(world: World, action: Action) {
   const stopNetworkFaults = injectNetworkFaults(world, phone, action);
   let stopCrashes = () => {};
   let callIndex = 0;
+  // A call that outlives the action can still crash the app just after the action has returned.
+  let hasCrashed = false;
 
-  const crash = new Promise<"crashed">((resolve) => {
+  const crash = new Promise<void>((resolve) => {
     stopCrashes = phone.device.interceptCalls(() => {
       if (callIndex++ !== action.crashIndex) return;
       phone.device.restart();
-      resolve("crashed");
+      hasCrashed = true;
+      resolve();
     });
   });
-  const outcome = await Promise.race([performAction(world, phone, action), crash]);
+  await Promise.race([performAction(world, phone, action), crash]);
   stopCrashes();
   stopNetworkFaults();
 
-  if (outcome !== "crashed") return;
+  if (!hasCrashed) return;
   countEvent(world, "fault: crash");
   await phone.restart();
   await phone.state.userSession.recoverInterruptedWork();

@@ -33,7 +33,6 @@ async function main() {
   }
 }
 
-main().catch((error) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+// Node also exits when a deadlock leaves nothing to wait for, which must not look like success.
+process.exitCode = 1;
+main().then(() => (process.exitCode = 0), console.error);
